@@ -1,0 +1,45 @@
+import type { SqlConnection } from "../../ports/sqlConnection";
+
+export interface HiddenItem {
+  assetId: string;
+  /** The id of the asset that the user hid. Its burst frames and duplicates share this value. */
+  groupId: string;
+}
+
+export interface HiddenGroup {
+  groupId: string;
+  assetIds: readonly string[];
+  hidesBurst: boolean;
+  hiddenAt: number;
+}
+
+export async function insertHiddenGroup(
+  connection: SqlConnection,
+  group: HiddenGroup,
+): Promise<void> {
+  await connection.runStatement(
+    `INSERT OR IGNORE INTO hidden_items (asset_id, group_id, hides_burst, hidden_at)
+     SELECT value, ?, ?, ? FROM json_each(?)`,
+    [group.groupId, Number(group.hidesBurst), group.hiddenAt, JSON.stringify(group.assetIds)],
+  );
+}
+
+/** Returns the ids of the assets that were in the group. */
+export async function deleteHiddenGroup(
+  connection: SqlConnection,
+  groupId: string,
+): Promise<string[]> {
+  const rows = await connection.queryRows<{ asset_id: string }>(
+    "DELETE FROM hidden_items WHERE group_id = ? RETURNING asset_id",
+    [groupId],
+  );
+  return rows.map((row) => row.asset_id);
+}
+
+/** Orders the most recently hidden group first, and in a group the asset that the user hid. */
+export function listHiddenItems(connection: SqlConnection): Promise<HiddenItem[]> {
+  return connection.queryRows<HiddenItem>(
+    `SELECT asset_id AS assetId, group_id AS groupId FROM hidden_items
+     ORDER BY hidden_at DESC, asset_id = group_id DESC, asset_id`,
+  );
+}
