@@ -1,0 +1,43 @@
+import hashString from "@emotion/hash";
+
+import type { LibraryPhoto } from "../ports/photoLibrary";
+import { MINUTE_MS } from "../time/calendarDate";
+import type { CaptureTime } from "../time/captureTime";
+import { isPlausibleInstant } from "../time/captureTime";
+
+export type PhotoIdentity = Pick<LibraryPhoto, "createdAt" | "fileName" | "width" | "height">;
+
+export function normalizeCreatedAt(createdAt: number | null): number | null {
+  return isPlausibleInstant(createdAt) ? Math.floor(createdAt) : null;
+}
+
+/** Derives an id from what survives a new phone: capture second, pixel size and file name. */
+export function deriveAssetId(photo: PhotoIdentity, captureTime: CaptureTime | null): string {
+  // Without a library date the instant can depend on the phone's zone; the wall clock cannot.
+  const wallClockMs =
+    captureTime === null ? 0 : captureTime.takenAt + captureTime.utcOffsetMinutes * MINUTE_MS;
+  const seconds = Math.floor((normalizeCreatedAt(photo.createdAt) ?? wallClockMs) / 1000);
+  // Platforms disagree on whether the reported size includes the rotation.
+  const size = `${Math.max(photo.width, photo.height)}x${Math.min(photo.width, photo.height)}`;
+  return `${seconds}-${size}-${hashString(photo.fileName.normalize().toLowerCase())}`;
+}
+
+function countDifferences(first: PhotoIdentity, second: PhotoIdentity): number {
+  return (
+    Number(normalizeCreatedAt(first.createdAt) !== normalizeCreatedAt(second.createdAt)) +
+    Number(first.fileName !== second.fileName) +
+    Number(first.width !== second.width || first.height !== second.height)
+  );
+}
+
+export function hasSameIdentity(first: PhotoIdentity, second: PhotoIdentity): boolean {
+  return countDifferences(first, second) === 0;
+}
+
+/**
+ * Compares two states of one library id. One difference is an edit: a new date, name or crop.
+ * More differences mean that the library has reused the id for another photo.
+ */
+export function isSamePhoto(first: PhotoIdentity, second: PhotoIdentity): boolean {
+  return countDifferences(first, second) <= 1;
+}

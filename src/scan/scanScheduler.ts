@@ -1,0 +1,113 @@
+import { delay } from "es-toolkit";
+
+import type { Unsubscribe } from "../ports/subscription";
+import type { ServiceContext } from "../services/serviceContext";
+import { selectViewedDate } from "../time/dateSlice";
+import { runBackfill } from "./backfill";
+import { canReadLibrary, setDayScanResult, setPhotoAccess, setScanProgress } from "./librarySlice";
+import type { ScanGate } from "./scanGate";
+import type { Scanner } from "./scanner";
+
+/** Decides when to scan: the viewed day first, then the backfill, and only in the foreground. */
+export interface ScanScheduler {
+  start(): Unsubscribe;
+  requestAccess(): Promise<void>;
+  /**
+   * Cancels the running scan and starts another. Resolves when the viewed day is scanned, and
+   * never rejects. `isForced` lists the whole library even if it reports no change.
+   */
+  restartScan(options?: { isForced: boolean }): Promise<void>;
+}
+
+export function createScanScheduler(
+  { ports, store, events }: ServiceContext,
+  scanner: Scanner,
+): ScanScheduler {
+  let currentScanNumber = 0;
+  let isStarted = false;
+  let isForeground = true;
+
+  function cancelScan(): void {
+    currentScanNumber += 1;
+  }
+
+  function createGate(): ScanGate {
+    const scanNumber = currentScanNumber;
+    // The timer lets touches and rendering run between two units of work.
+    return () => delay(0).then(() => (scanNumber === currentScanNumber ? "continue" : "stop"));
+  }
+
+  async function scanRemainingDays(gate: ScanGate, isForced: boolean): Promise<void> {
+    await scanner.scanLibrary({ gate, isForced });
+    if ((await gate()) === "stop") return;
+    // Only the full listing finds the viewed day's photos that have no library date.
+    await scanner.analyzeDay(selectViewedDate(store.getState()), gate);
+    await runBackfill(scanner, store.getState().date.today, gate);
+  }
+
+  async function restartScan({ isForced } = { isForced: false }): Promise<void> {
+    cancelScan();
+    if (!isStarted || !isForeground) return;
+    const gate = createGate();
+    const date = selectViewedDate(store.getState());
+
+    async function reportFailure(): Promise<void> {
+      if ((await gate()) === "stop") return;
+      store.dispatch(setScanProgress(null));
+      store.dispatch(setDayScanResult({ date, result: "failed" }));
+    }
+
+    try {
+      const access = await ports.photoLibrary.getAccess();
+      store.dispatch(setPhotoAccess(access));
+      if (!canReadLibrary(access)) return;
+      await scanner.scanDay(date, gate);
+      if ((await gate()) === "stop") return;
+      store.dispatch(setDayScanResult({ date, result: "complete" }));
+      void scanRemainingDays(gate, isForced).catch(reportFailure);
+    } catch {
+      await reportFailure();
+    }
+  }
+
+  function subscribeToViewedDate(): Unsubscribe {
+    let viewedDate = selectViewedDate(store.getState());
+    return store.subscribe(() => {
+      const nextDate = selectViewedDate(store.getState());
+      if (nextDate === viewedDate) return;
+      viewedDate = nextDate;
+      void restartScan();
+    });
+  }
+
+  return {
+    restartScan,
+
+    async requestAccess() {
+      store.dispatch(setPhotoAccess(await ports.photoLibrary.requestAccess()));
+      void restartScan();
+    },
+
+    start() {
+      const handleChange = (): void => void restartScan();
+      const subscriptions = [
+        subscribeToViewedDate(),
+        ports.photoLibrary.subscribeToChanges(handleChange),
+        ports.system.subscribeToForeground((isNowForeground) => {
+          isForeground = isNowForeground;
+          handleChange();
+        }),
+      ];
+      events.on("assetsImported", handleChange);
+      isStarted = true;
+      handleChange();
+
+      return () => {
+        isStarted = false;
+        cancelScan();
+        events.off("assetsImported", handleChange);
+        for (const unsubscribe of subscriptions) unsubscribe();
+      };
+    },
+  };
+}
