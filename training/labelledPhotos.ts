@@ -1,0 +1,46 @@
+import { existsSync, readdirSync } from "node:fs";
+import path from "node:path";
+
+export const PHOTO_CLASSES = ["people", "scene", "receipt", "document", "screen"] as const;
+export type PhotoClass = (typeof PHOTO_CLASSES)[number];
+
+export interface LabelledPhoto {
+  filePath: string;
+  photoClass: PhotoClass;
+  /** The file name up to its first hyphen. */
+  source: string;
+}
+
+/** Screens without a visible bezel or interface. Training on them would penalize ordinary photos. */
+export const FRAME_FILLING_SOURCES = ["satpati", "siddi"];
+/** Their terms allow research only. */
+const RESEARCH_SOURCES = ["funsd", "imagenet"];
+/** Photographed receipts, pages and screens, reserved so that each class has a test source. */
+const RESERVED_SOURCES = ["adu", "jindal", "zucker"];
+export const HELD_OUT_SOURCES = [
+  ...FRAME_FILLING_SOURCES,
+  ...RESEARCH_SOURCES,
+  ...RESERVED_SOURCES,
+];
+
+/** Lists the files `<directory>/<class>/<source>-<anything>.<extension>` in a stable order. */
+export function listLabelledPhotos(directory: string): LabelledPhoto[] {
+  const photos = PHOTO_CLASSES.flatMap((photoClass) => {
+    const classDirectory = path.resolve(directory, photoClass);
+    if (!existsSync(classDirectory)) return [];
+    return readdirSync(classDirectory)
+      .filter((fileName) => /\.(jpe?g|png|webp|hei[cf])$/i.test(fileName))
+      .sort()
+      .map((fileName) => ({
+        filePath: path.join(classDirectory, fileName),
+        photoClass,
+        source: fileName.includes("-") ? fileName.split("-")[0] : "unnamed",
+      }));
+  });
+  if (photos.length === 0) {
+    throw new Error(
+      `Found no images in the subdirectories ${PHOTO_CLASSES.join(", ")} of ${directory}`,
+    );
+  }
+  return photos;
+}
