@@ -63,6 +63,7 @@ export function ToastHost({ bottomOffset = GUTTER }: ToastHostProps): ReactNode 
 const styles = StyleSheet.create({
   container: {
     position: "absolute",
+    zIndex: 3,
     left: GUTTER,
     right: GUTTER,
     alignItems: "center",

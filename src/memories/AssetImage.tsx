@@ -11,24 +11,19 @@ import { useServices } from "../hooks/useServices";
 import { DURATIONS_MS, FIXED_COLORS } from "../styles/theme";
 import type { AssetLocation } from "./assetImages";
 
-/** Long edges in pixels. Few distinct sizes keep the preview cache small. */
-const PREVIEW_LONG_EDGES = { print: 900, fullScreen: 2400 } as const;
+/** In pixels. One size for every print lets all screens share the cached previews. */
+const PREVIEW_LONG_EDGE = 900;
 
 const RETRY_INTERVAL_MS = 5000;
 
-interface AssetImageProps {
-  asset: AssetLocation;
-  size: keyof typeof PREVIEW_LONG_EDGES;
-}
-
 /** Fills its parent. It is decorative: the parent carries the accessibility label. */
-export function AssetImage({ asset, size }: AssetImageProps): ReactNode {
+export function AssetImage({ asset }: { asset: AssetLocation }): ReactNode {
   const { images } = useServices();
   const isMotionReduced = useReducedMotion();
   const [undecodableUri, setUndecodableUri] = useState<string | null>(null);
   const { data: uri, errorUpdateCount } = useQuery({
-    queryKey: ["previewUri", asset.id, asset.source, size],
-    queryFn: () => images.getPreviewUri(asset, PREVIEW_LONG_EDGES[size]),
+    queryKey: ["previewUri", asset.id, asset.source],
+    queryFn: () => images.getPreviewUri(asset, PREVIEW_LONG_EDGE),
     // The system can purge a preview file, so its URI is not kept once the image unmounts.
     gcTime: 0,
     refetchInterval: (query) => (query.state.data === undefined ? RETRY_INTERVAL_MS : false),
@@ -50,9 +45,7 @@ export function AssetImage({ asset, size }: AssetImageProps): ReactNode {
     <Image
       source={{ uri }}
       recyclingKey={asset.id}
-      contentFit={size === "print" ? "cover" : "contain"}
-      // Zooming needs more pixels than the view has.
-      allowDownscaling={size === "print"}
+      contentFit="cover"
       // The source is already a local file; a disk cache would only leave copies of private photos.
       cachePolicy="memory"
       transition={isMotionReduced ? 0 : DURATIONS_MS.control}

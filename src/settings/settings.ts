@@ -1,5 +1,6 @@
 import type { Strictness } from "../memories/rules/clutter";
 import type { Mute } from "../memories/rules/mutes";
+import type { CalendarDate } from "../time/calendarDate";
 
 export interface FilterSettings {
   strictness: Strictness;
@@ -13,6 +14,8 @@ export interface Settings extends FilterSettings {
   /** "HH:mm" on a 24-hour clock. */
   reminderTime: string;
   hasOfferedReminder: boolean;
+  /** The first date of the scheduled reminders. It tells whether today's was delivered. */
+  firstReminderDate: CalendarDate | null;
 }
 
 export const DEFAULT_FILTER_SETTINGS: FilterSettings = {
@@ -27,4 +30,5 @@ export const DEFAULT_SETTINGS: Settings = {
   reminderOn: false,
   reminderTime: "08:00",
   hasOfferedReminder: false,
+  firstReminderDate: null,
 };

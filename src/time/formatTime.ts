@@ -1,5 +1,12 @@
 import type { CalendarDate, MonthDay } from "./calendarDate";
-import { getMonthDay, getUtcMidnight, getYear, MINUTE_MS, padTwoDigits } from "./calendarDate";
+import {
+  addDays,
+  getMonthDay,
+  getUtcMidnight,
+  getYear,
+  MINUTE_MS,
+  padTwoDigits,
+} from "./calendarDate";
 import type { CaptureTime } from "./captureTime";
 
 export const MONTH_NAMES: readonly string[] = [
@@ -69,4 +76,12 @@ export function formatIsoTimestamp({ takenAt, utcOffsetMinutes }: CaptureTime): 
 /** "3 years ago" */
 export function formatYearsAgo(yearCount: number): string {
   return yearCount === 1 ? "1 year ago" : `${yearCount} years ago`;
+}
+
+/** "Today", "Yesterday", "Tomorrow", or the weekday. */
+export function formatRelativeDay(date: CalendarDate, today: CalendarDate): string {
+  if (date === today) return "Today";
+  if (date === addDays(today, -1)) return "Yesterday";
+  if (date === addDays(today, 1)) return "Tomorrow";
+  return formatWeekday(date);
 }

@@ -1,0 +1,105 @@
+import { FlashList } from "@shopify/flash-list";
+import { useMutation } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { useState } from "react";
+import { RefreshControl, StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { ErrorView, LoadingView } from "../../components/StatusViews";
+import { useAppSelector } from "../../hooks/useAppSelector";
+import { useServices } from "../../hooks/useServices";
+import { useThemeColors } from "../../styles/useTheme";
+import type { CalendarDate } from "../../time/calendarDate";
+import type { Memory } from "../rules/selectMemories";
+import { useDay } from "../useDay";
+import { DayFooter } from "./DayFooter";
+import { DayNotices } from "./DayNotices";
+import { EmptyDay } from "./EmptyDay";
+import { MemoryMenu } from "./MemoryMenu";
+import { useSurfacedMemories } from "./useSurfacedMemories";
+import { YearStrip } from "./YearStrip";
+
+const EMPTY_STATE_HEIGHT_RATIO = 0.85;
+
+interface DayListProps {
+  date: CalendarDate;
+  topInset: number;
+  bottomInset: number;
+}
+
+export function DayList({ date, topInset, bottomInset }: DayListProps): ReactNode {
+  const colors = useThemeColors();
+  const { height: windowHeight } = useWindowDimensions();
+  const { scanScheduler } = useServices();
+  const scanResult = useAppSelector((state) => state.library.dayScanResults[date]);
+  const dayQuery = useDay(date);
+  const day = dayQuery.data;
+  const groups = day?.groups ?? [];
+  const [menuMemory, setMenuMemory] = useState<Memory | null>(null);
+
+  const hasFailed = dayQuery.isError || scanResult === "failed";
+  const hasPendingPhotos = day?.exclusions.some(({ reason }) => reason === "pending");
+  const completeDay = scanResult === "complete" && !hasPendingPhotos ? day : undefined;
+  useSurfacedMemories(completeDay);
+
+  const { mutate: refreshDay, isPending: isRefreshing } = useMutation({
+    mutationFn: async () => {
+      await scanScheduler.restartScan({ isForced: true });
+      await dayQuery.refetch();
+    },
+  });
+
+  function renderEmptyState(): ReactNode {
+    if (hasFailed)
+      return <ErrorView title="Couldn’t read your photos" onRetry={() => refreshDay()} />;
+    if (completeDay === undefined) return <LoadingView label="Looking through this day" />;
+    return <EmptyDay date={date} />;
+  }
+
+  return (
+    <>
+      <FlashList
+        data={groups}
+        keyExtractor={(group) => String(group.year)}
+        renderItem={({ item }) => (
+          <YearStrip date={date} group={item} onLongPress={setMenuMemory} />
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        showsVerticalScrollIndicator={false}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={() => refreshDay()}
+            progressViewOffset={topInset}
+            tintColor={colors.icon}
+          />
+        }
+        ListHeaderComponent={
+          <View style={[styles.header, { paddingTop: topInset }]}>
+            <DayNotices onRetry={hasFailed && groups.length > 0 ? () => refreshDay() : null} />
+          </View>
+        }
+        ListEmptyComponent={
+          <View
+            style={{
+              minHeight: (windowHeight - topInset - bottomInset) * EMPTY_STATE_HEIGHT_RATIO,
+            }}
+          >
+            {renderEmptyState()}
+          </View>
+        }
+        ListFooterComponent={
+          <View style={{ paddingBottom: bottomInset }}>
+            {completeDay !== undefined && <DayFooter day={completeDay} />}
+          </View>
+        }
+      />
+      {menuMemory !== null && (
+        <MemoryMenu memory={menuMemory} onClose={() => setMenuMemory(null)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: 4 },
+});
