@@ -1,0 +1,6 @@
+/** The platform's keychain. A key matches `[\w.-]+`. */
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  deleteItem(key: string): Promise<void>;
+}
