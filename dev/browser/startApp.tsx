@@ -1,0 +1,12 @@
+import { registerRootComponent } from "expo";
+
+import { App } from "../../src/App";
+import { emulateFontScale } from "./fontScale";
+import { createSimulatedPhone } from "./simulatedPhone";
+
+export async function startApp(): Promise<void> {
+  const phone = await createSimulatedPhone();
+  window.simulatedPhone = phone;
+  emulateFontScale(phone.getSettings().fontScale);
+  registerRootComponent(() => <App ports={phone.ports} />);
+}
