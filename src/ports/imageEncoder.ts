@@ -7,8 +7,10 @@ export interface ImageSize {
 
 export interface JpegRequest {
   sourceUri: string;
-  /** A transparent image, scaled to the source's size and drawn over it. */
+  /** An image that is drawn over the source, with its transparency. */
   overlayUri?: string;
+  /** Where the overlay is drawn, in fractions of the upright source's size. Default: all of it. */
+  overlayRect?: { left: number; top: number; width: number; height: number };
   /** A larger image is scaled down proportionally; a smaller one is never scaled up. */
   maxLongEdge: number;
   /** From 0 to 1. */
