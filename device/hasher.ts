@@ -1,0 +1,14 @@
+import { CryptoDigestAlgorithm, digest } from "expo-crypto";
+
+import type { Hasher } from "../src/ports/hasher";
+
+export function createHasher(): Hasher {
+  return {
+    async computeSha256(bytes) {
+      const hash = await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>);
+      return Array.from(new Uint8Array(hash), (byte) => byte.toString(16).padStart(2, "0")).join(
+        "",
+      );
+    },
+  };
+}
