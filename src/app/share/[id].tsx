@@ -1,0 +1,2 @@
+export { ShareScreen as default } from "../../share/ShareScreen";
+export { RouteErrorBoundary as ErrorBoundary } from "../../errors/RouteErrorBoundary";
