@@ -12,7 +12,7 @@ export const purchaseProofSchema = z.object({
   purchaseToken: z
     .string()
     .max(16_384)
-    .regex(/^[\w.:-]+$/),
+    .regex(/^[\w-][\w.:-]*$/),
 });
 
 /** `productId` and `expiresAt` are null if the account has no purchase. */

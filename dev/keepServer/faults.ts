@@ -1,4 +1,5 @@
-import { delay } from "es-toolkit";
+import { setTimeout as delay } from "node:timers/promises";
+
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 
 import { ApiError } from "../../server/src/http/apiError";
@@ -28,7 +29,7 @@ export function registerFaultInjection(app: FastifyInstance): (faults: Faults) =
     if (!isAffected(request)) return;
     if (faults.requestCount !== undefined) faults.requestCount -= 1;
     const { delayMs, failure } = faults;
-    if (delayMs > 0) await delay(delayMs);
+    if (delayMs > 0) await delay(delayMs, undefined, { ref: false });
     if (failure === "server-error") throw new ApiError("internal_error", "Injected server error.");
     if (failure === "unauthorized") throw new ApiError("unauthorized", "Injected 401.");
     if (failure === "lost-reply") lostReplies.add(reply);

@@ -14,7 +14,7 @@ import { createDevVerifier } from "./devVerifier";
 import { registerFaultInjection } from "./faults";
 import { createMemoryBlobStore } from "./memory/memoryBlobStore";
 import { createMemoryDatabase } from "./memory/memoryDatabase";
-import { seedTestLogins } from "./testLogins";
+import { registerTestLogins } from "./testLogins";
 
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 
@@ -34,7 +34,7 @@ export interface DevKeepServerOptions {
   databaseUrl?: string;
   storageDirectory?: string;
   /** Replaces individual dependencies, such as the clock or the limits. */
-  overrides?: Partial<Omit<Dependencies, "database">>;
+  overrides?: Partial<Dependencies>;
 }
 
 export interface DevKeepServer {
@@ -63,10 +63,11 @@ export async function startDevKeepServer({
     sentMail.push(message);
   }
 
+  const database = databaseUrl
+    ? await openPostgresDatabase(databaseUrl, app.log)
+    : createMemoryDatabase();
   const dependencies: Dependencies = {
-    database: databaseUrl
-      ? await openPostgresDatabase(databaseUrl, app.log)
-      : createMemoryDatabase(),
+    database,
     blobStore: databaseUrl
       ? await openDirectoryBlobStore(storageDirectory)
       : createMemoryBlobStore(),
@@ -76,11 +77,11 @@ export async function startDevKeepServer({
     getTime: () => Date.now(),
     ...overrides,
   };
-  await seedTestLogins(dependencies);
+  await registerTestLogins(app, dependencies);
 
   // A request delayed by a fault must not delay shutdown.
   app.addHook("preClose", async () => app.server.closeAllConnections());
-  app.addHook("onClose", () => dependencies.database.close());
+  app.addHook("onClose", () => database.close());
   await app.register(cors, {
     origin: LOOPBACK_ORIGIN_PATTERN,
     methods: ["GET", "POST", "PUT", "DELETE"],

@@ -58,6 +58,10 @@ export function createApp({ logLevel, trustedProxies }: HttpOptions): FastifyIns
     reply.header("cache-control", "no-store");
   });
   app.addHook("onResponse", logResponse);
+  // A connection that was busy when shutdown began would otherwise stay open as keep-alive.
+  app.addHook("onResponse", async () => {
+    if (!app.server.listening) app.server.closeIdleConnections();
+  });
   return app;
 }
 

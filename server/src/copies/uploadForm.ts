@@ -31,7 +31,10 @@ function createImageTooLargeError(): ApiError {
 }
 
 async function readPart(part: Multipart): Promise<unknown> {
-  return part.type === "file" ? part.toBuffer() : part.value;
+  if (part.type === "field") return part.value;
+  // By itself, `toBuffer` reports an oversized file only after the client has sent all of it.
+  part.file.once("limit", () => part.file.destroy(createImageTooLargeError()));
+  return part.toBuffer();
 }
 
 /** Collects the multipart body into `request.body`, for `uploadFormSchema` to validate. */
@@ -44,6 +47,9 @@ export async function readUploadForm(request: FastifyRequest): Promise<void> {
   try {
     for await (const part of request.parts()) form[part.fieldname] = await readPart(part);
   } catch (error) {
+    // Discards the rest of the body, because a phone reads the response only after sending it all.
+    request.raw.unpipe().resume();
+    if (error instanceof ApiError) throw error;
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError)
       throw createImageTooLargeError();
     // The parser's syntax errors carry no status code, and would be reported as a 500.

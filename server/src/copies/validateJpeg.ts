@@ -39,5 +39,6 @@ export async function validateJpeg(bytes: Buffer, declaredSize: ImageSize): Prom
       `The image is ${width}x${height}, but width and height declare ${declaredSize.width}x${declaredSize.height}.`,
     );
   }
+  // At full size: a scaled decode is twice as fast, but accepts a JPEG whose last rows are missing.
   await image.raw().toBuffer().catch(rethrowDecodeError);
 }

@@ -21,7 +21,8 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
   try {
     const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
     const { error } = await migrator.migrateToLatest();
-    if (error !== undefined) throw error;
+    if (error !== undefined)
+      throw new Error("Cannot migrate the database at DATABASE_URL.", { cause: error });
   } finally {
     await db.destroy();
   }

@@ -1,5 +1,5 @@
 // The store libraries are large, so each is imported only if its store is configured.
-import { createPrivateKey } from "node:crypto";
+import { createPrivateKey, X509Certificate } from "node:crypto";
 import { readFile } from "node:fs/promises";
 
 import { attempt } from "es-toolkit";
@@ -18,6 +18,11 @@ function isPrivateKey(pem: string): boolean {
   return error === null;
 }
 
+function isCertificate(bytes: Buffer): boolean {
+  const [error] = attempt(() => new X509Certificate(bytes));
+  return error === null;
+}
+
 async function loadAppleVerifier(
   config: AppleConfig,
   isSandbox: boolean,
@@ -32,6 +37,8 @@ async function loadAppleVerifier(
   const roots = await Promise.all(
     config.APPLE_ROOT_CERTIFICATE_FILES.map((path) => readFile(path)),
   );
+  if (!roots.every(isCertificate))
+    throw new Error("APPLE_ROOT_CERTIFICATE_FILES must list X.509 certificates.");
   const environment = isSandbox ? Environment.SANDBOX : Environment.PRODUCTION;
   const enableOnlineChecks = true;
   return createAppleVerifier(
