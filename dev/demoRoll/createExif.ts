@@ -4,15 +4,16 @@ import type { Coordinates } from "../../src/memories/asset";
 import { createCaptureTimeFromWallClock } from "../../src/time/captureTime";
 import { formatIsoTimestamp } from "../../src/time/formatTime";
 import { getZoneOffsetMinutes } from "../../src/time/timeZone";
+import { formatExifTime } from "../standIns/photoRecord";
 import type { DemoPhoto } from "./planDemoRoll";
 
 /** Formats the magnitude of `degrees` as EXIF rationals: degrees, minutes and seconds. */
 function formatAngle(degrees: number): string {
-  const seconds = Math.round(Math.abs(degrees) * 3600);
-  return `${Math.floor(seconds / 3600)}/1 ${Math.floor(seconds / 60) % 60}/1 ${seconds % 60}/1`;
+  const minutes = Math.abs(degrees) * 60;
+  return `${Math.floor(minutes / 60)}/1 ${Math.floor(minutes % 60)}/1 ${Math.round((minutes % 1) * 60_000)}/1000`;
 }
 
-function createGpsTags({ latitude, longitude }: Coordinates): ExifDir {
+export function createGpsTags({ latitude, longitude }: Coordinates): ExifDir {
   return {
     GPSLatitudeRef: latitude < 0 ? "S" : "N",
     GPSLatitude: formatAngle(latitude),
@@ -22,16 +23,17 @@ function createGpsTags({ latitude, longitude }: Coordinates): ExifDir {
 }
 
 export function createExif({ date, time, timeZone, coordinates }: DemoPhoto): Exif {
-  const [wholeSecondTime, milliseconds = "000"] = time.split(".");
+  const [, milliseconds = "000"] = time.split(".");
   const captureTime = createCaptureTimeFromWallClock(
     { wallClockMs: Date.parse(`${date}T${time}Z`), timePrecision: "exact" },
     (instantMs) => getZoneOffsetMinutes(timeZone, instantMs),
   );
+  const { dateTime, offset } = formatExifTime(formatIsoTimestamp(captureTime));
   return {
     IFD2: {
-      DateTimeOriginal: `${date.replaceAll("-", ":")} ${wholeSecondTime}`,
+      DateTimeOriginal: dateTime,
       SubSecTimeOriginal: milliseconds,
-      OffsetTimeOriginal: formatIsoTimestamp(captureTime).slice(-"+00:00".length),
+      ...(offset && { OffsetTimeOriginal: offset }),
     },
     ...(coordinates && { IFD3: createGpsTags(coordinates) }),
   };

@@ -37,7 +37,7 @@ const BURST: Shot[] = [4, 2.5, undefined, 2.5, 5].map((blurSigma, frameIndex) =>
 }));
 
 /** Dates `shots` so that they are memories on `viewingDate`. */
-function dateShots(shots: readonly Shot[], trip: Trip, viewingDate: CalendarDate): DatedShot[] {
+function scheduleShots(shots: readonly Shot[], trip: Trip, viewingDate: CalendarDate): DatedShot[] {
   const monthDay = getMonthDay(viewingDate);
   // 29 February exists only in leap years, so each trip takes the next earlier one.
   const yearsAgo = monthDay === "02-29" ? 4 * (TRIPS.indexOf(trip) + 1) : trip.yearsAgo;
@@ -53,7 +53,7 @@ function planNearbyDays(today: CalendarDate): DatedShot[] {
     if (dayOffset === 0 || isEmpty) return [];
     const trip = random.pickItem(TRIPS);
     const shots = trip.shots.slice(random.nextInteger(0, trip.shots.length - 1));
-    return dateShots(shots, trip, addDays(today, dayOffset));
+    return scheduleShots(shots, trip, addDays(today, dayOffset));
   });
 }
 
@@ -66,9 +66,9 @@ function formatRelativePath({ scene, date, time }: DatedShot, index: number): st
 /** Lists the photos of the demo roll in capture order. The result depends only on `today`. */
 export function planDemoRoll(today: CalendarDate): DemoPhoto[] {
   const shots = [
-    ...TRIPS.flatMap((trip) => dateShots(trip.shots, trip, today)),
-    ...dateShots([RECEIPT, SCREENSHOT], PORTUGAL_TRIP, today),
-    ...dateShots(BURST, AUSTRALIA_TRIP, today),
+    ...TRIPS.flatMap((trip) => scheduleShots(trip.shots, trip, today)),
+    ...scheduleShots([RECEIPT, SCREENSHOT], PORTUGAL_TRIP, today),
+    ...scheduleShots(BURST, AUSTRALIA_TRIP, today),
     ...planNearbyDays(today),
   ];
   return sortBy(shots, ["date", "time"]).map((shot, index) => ({

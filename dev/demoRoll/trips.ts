@@ -54,7 +54,7 @@ const JAPAN_TRIP: Trip = {
   yearsAgo: 2,
   timeZone: "Asia/Tokyo",
   shots: [
-    { scene: pagoda, time: "07:16:52", coordinates: { latitude: 35.5013, longitude: 138.8014 } },
+    { scene: pagoda, time: "07:16:52", coordinates: { latitude: 35.4583, longitude: 138.8014 } },
     {
       scene: bambooPath,
       time: "13:41:19",
@@ -76,14 +76,14 @@ const CANADA_TRIP: Trip = {
     {
       scene: alpineLake,
       time: "09:05:14",
-      coordinates: { latitude: 51.1789, longitude: -115.6003 },
+      coordinates: { latitude: 51.1789, longitude: -115.5843 },
     },
     {
       scene: ridgePanorama,
       time: "16:47:40",
       coordinates: { latitude: 51.1771, longitude: -115.5532 },
     },
-    { scene: campfire, time: "22:33:26", coordinates: { latitude: 51.1912, longitude: -115.5201 } },
+    { scene: campfire, time: "22:33:26", coordinates: { latitude: 51.1842, longitude: -115.5531 } },
   ],
 };
 
@@ -93,7 +93,7 @@ const NORWAY_TRIP: Trip = {
   shots: [
     { scene: harbor, time: "11:52:09", coordinates: { latitude: 68.2329, longitude: 14.5786 } },
     { scene: snowyCabin, time: "15:19:57", coordinates: { latitude: 68.2461, longitude: 14.5389 } },
-    { scene: aurora, time: "23:11:22", coordinates: { latitude: 68.2247, longitude: 14.5068 } },
+    { scene: aurora, time: "23:11:22", coordinates: { latitude: 68.2287, longitude: 14.5498 } },
   ],
 };
 

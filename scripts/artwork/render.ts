@@ -1,7 +1,7 @@
 import type { Sharp } from "sharp";
 import sharp from "sharp";
 
-import type { ImageSize } from "../../src/utils/imageSize";
+import type { ImageSize } from "../../src/ports/imageEncoder";
 import { createRandom } from "../../training/synthesis/random";
 import type { Scene } from "./scene";
 import { applyPaperTexture } from "./texture";

@@ -1,6 +1,5 @@
-import type { Color } from "../paint";
+import type { Color, Gradient } from "../paint";
 import { createLinearGradient, mixColors } from "../paint";
-import type { Gradient } from "../paint";
 import type { Placement } from "../svg";
 import { fillBox, fillEllipse, fillPath, placeGroup, strokePath } from "../svg";
 

@@ -80,8 +80,10 @@ export function drawStars(random: Random, box: Box, count: number): string {
 
 export function drawBirds(random: Random, box: Box, count: number, color: Color): string {
   const bird = fillPath("M-20 -5Q-8 -12 0 -1Q9 -14 22 -9Q9 -7 1 5Q-8 -6 -20 -5Z", color);
-  return repeatElements(count, () => {
-    const [x, y] = pickPoint(random, box);
+  const [left, top, width, height] = box;
+  return repeatElements(count, (index) => {
+    const x = left + (width * (index + 0.5)) / count;
+    const y = top + random.nextFloat(0, height);
     return placeGroup(
       { x, y, scale: random.nextFloat(0.45, 1), rotation: random.nextFloat(-22, 22) },
       [bird],

@@ -20,7 +20,7 @@ function drawShore(random: Random): string[] {
     fillPath("M0 590L340 700H0ZM900 560L560 700H900Z", "#245c66"),
     drawForest(random, "0,585 340,698", 70, 78, ["#2f6c74", "#245c66"]),
     drawForest(random, "560,698 900,555", 80, 84, ["#2f6c74", "#245c66"]),
-    drawForest(random, "590,690 820,640", 12, 76, ["#d9a94c", "#b98d45"]),
+    drawForest(random, "580,692 690,690", 7, 76, ["#d9a94c", "#b98d45"]),
     drawForest(random, "680,700 900,670", 30, 110, ["#17464f", "#1c505a"]),
     drawForest(random, "0,680 190,700", 24, 104, ["#17464f", "#1c505a"]),
   ];

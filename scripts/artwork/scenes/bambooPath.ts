@@ -27,7 +27,7 @@ function drawStalk(random: Random, [x, y]: Point, width: number, color: Color): 
   const joints = repeatElements(
     1300 / segmentLength,
     (index) =>
-      `M${-width / 2} ${-index * segmentLength - 30}q${width / 2} ${width * 0.14} ${width} 0`,
+      `M${-width / 2} ${-(index + 0.8) * segmentLength}q${width / 2} ${width * 0.14} ${width} 0`,
   );
   return placeGroup(
     { x, y, rotation: (450 - x) / 130 + random.nextFloat(-1.8, 1.8), isMirrored: x > 450 },
