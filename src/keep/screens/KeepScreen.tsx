@@ -1,0 +1,66 @@
+import type { ReactNode } from "react";
+import { useEffect } from "react";
+
+import { Screen } from "../../components/Screen";
+import { LoadingView } from "../../components/StatusViews";
+import type { KeepAccount } from "../../db/repositories/keepAccounts";
+import { useAppSelector } from "../../hooks/useAppSelector";
+import { useServices } from "../../hooks/useServices";
+import { selectHasSubscribed } from "../keepSlice";
+import { AccountForm } from "./AccountForm";
+import { AccountSection } from "./AccountSection";
+import { CopiesSection } from "./CopiesSection";
+import { ExportSection } from "./ExportSection";
+import { SubscriptionStatus } from "./SubscriptionStatus";
+import { useCopyExport } from "./useCopyExport";
+
+function AccountDetails({ account }: { account: KeepAccount }): ReactNode {
+  const copyExport = useCopyExport();
+  const hasSubscribed = useAppSelector(selectHasSubscribed);
+  // An account keeps its copies after its purchase has moved to another account.
+  const hasCopies = useAppSelector(
+    ({ keep: { summary } }) => summary.storedCount + summary.pendingCount + summary.failedCount > 0,
+  );
+  return (
+    <>
+      {(hasSubscribed || hasCopies) && (
+        <>
+          <CopiesSection />
+          <ExportSection copyExport={copyExport} />
+        </>
+      )}
+      <AccountSection account={account} onSaveCopies={() => copyExport.mutate()} />
+    </>
+  );
+}
+
+export function KeepScreen(): ReactNode {
+  const { keep } = useServices();
+  const { isLoaded, account, hasSession, purchaseStatus } = useAppSelector((state) => state.keep);
+
+  useEffect(() => {
+    keep.subscription.enableStore();
+    void keep.runPendingWork();
+  }, [keep]);
+
+  if (!isLoaded) {
+    return (
+      <Screen title="Keep">
+        <LoadingView label="Opening Keep" />
+      </Screen>
+    );
+  }
+  // The key scrolls to the top after sign-in and sign-out, which happen far down the page.
+  return (
+    <Screen key={String(hasSession)} title="Keep">
+      <SubscriptionStatus />
+      {!hasSession && (
+        <AccountForm
+          defaultMode={account === null && purchaseStatus === "paid" ? "register" : "signIn"}
+          defaultEmail={account?.email ?? ""}
+        />
+      )}
+      {account !== null && <AccountDetails account={account} />}
+    </Screen>
+  );
+}
