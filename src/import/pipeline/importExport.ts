@@ -1,0 +1,108 @@
+import { noop, partition } from "es-toolkit";
+
+import { saveAssets } from "../../db/repositories/assets";
+import { listImportedItems, saveImportedItems } from "../../db/repositories/importedItems";
+import { beginImport } from "../../db/repositories/imports";
+import type { FileStorage } from "../../ports/fileStorage";
+import type { ServiceContext } from "../../services/serviceContext";
+import type { Checkpoint } from "../checkpoint";
+import { closeImport } from "../importHistory";
+import type { ImportProblem } from "../importProblem";
+import { toProblem } from "../importProblem";
+import type { ImportSummary } from "../importSummary";
+import { countSkippedItem, createSummary } from "../importSummary";
+import { RESERVED_STORAGE_BYTE_COUNT } from "../limits";
+import { isSkipped } from "../readers/exportReader";
+import type { ScannedExport } from "../scanExport";
+import type { ImportRun, StoredPhoto } from "./importPhoto";
+import { readCandidate, storeCandidate } from "./importPhoto";
+import { createItemRegistry } from "./itemRegistry";
+
+/** The most photos that a kill can cost, and the next run has to copy again. */
+export const COMMIT_BATCH_SIZE = 100;
+
+export interface ImportControls {
+  checkpoint: Checkpoint;
+  /** Receives the number of items that are imported or skipped so far. */
+  onProgress(processedCount: number): void;
+}
+
+async function diagnoseFailure(error: unknown, fileStorage: FileStorage): Promise<ImportProblem> {
+  const isFull = (await fileStorage.getAvailableByteCount()) < RESERVED_STORAGE_BYTE_COUNT;
+  return toProblem(error, { kind: isFull ? "storageFull" : "saveFailed" });
+}
+
+/**
+ * Copies the photos into the app's storage. A photo's rows are committed after its file is
+ * complete, so an interruption leaves at most unreferenced files, which `closeImport` deletes.
+ */
+export async function importExport(
+  context: ServiceContext,
+  scannedExport: ScannedExport,
+  { checkpoint, onProgress }: ImportControls,
+): Promise<ImportSummary> {
+  const { ports, database } = context;
+  const summary = createSummary(scannedExport.skippedItems, scannedExport.problems);
+  const run: ImportRun = {
+    ports,
+    registry: createItemRegistry(await listImportedItems(database)),
+    importId: await beginImport(database, scannedExport.formats, ports.clock.getNow()),
+  };
+  let batch: StoredPhoto[] = [];
+
+  async function commitBatch(): Promise<void> {
+    await database.runTransaction(async (connection) => {
+      await saveAssets(
+        connection,
+        batch.map((photo) => photo.asset),
+      );
+      await saveImportedItems(
+        connection,
+        batch.map((photo) => photo.item),
+      );
+    });
+    summary.importedCount += batch.length;
+    summary.approximateCount += batch.filter(
+      ({ asset }) => asset.captureTime?.timePrecision !== "exact",
+    ).length;
+    summary.redatedCount += batch.filter((photo) => photo.isRedated).length;
+    summary.lostOverlayCount += batch.filter((photo) => photo.hasLostOverlay).length;
+    batch = [];
+  }
+
+  async function storeCandidates(): Promise<void> {
+    // Of two copies of one photo, the one that an index dates must be stored.
+    const candidates = partition(scannedExport.candidates, ({ isIndexed }) => isIndexed).flat();
+    let prefetchedImage: ReturnType<typeof readCandidate> | undefined;
+    for (const [index, candidate] of candidates.entries()) {
+      const image = await (prefetchedImage ?? readCandidate(run, candidate));
+      // The next file inflates on this thread while native code hashes and writes this one.
+      prefetchedImage = candidates[index + 1] && readCandidate(run, candidates[index + 1]);
+      const outcome = isSkipped(image) ? image : await storeCandidate(run, candidate, image);
+
+      // A cancellation fails reads, so the outcome counts only if there was none.
+      await checkpoint();
+      if (isSkipped(outcome)) {
+        countSkippedItem(summary, outcome);
+      } else {
+        run.registry.saveItem(outcome.item);
+        batch.push(outcome);
+      }
+      if (batch.length === COMMIT_BATCH_SIZE) await commitBatch();
+      onProgress(scannedExport.skippedItems.length + index + 1);
+    }
+  }
+
+  const failure = await storeCandidates()
+    .finally(commitBatch)
+    .then(
+      () => null,
+      (error: unknown) => diagnoseFailure(error, ports.fileStorage),
+    );
+  if (failure !== null) summary.problems.unshift(failure);
+  // If this fails too, the import stays "running" and the next recovery closes it.
+  await closeImport(context, run.importId, failure === null ? "complete" : "interrupted").catch(
+    noop,
+  );
+  return summary;
+}
