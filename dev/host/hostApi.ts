@@ -7,6 +7,7 @@ export const HOST_PATHS = {
   config: "/host/config",
   photos: "/host/photos",
   jpeg: "/host/jpeg",
+  inactiveTab: "/host/inactive-tab",
   reset: "/host/reset",
 } as const;
 

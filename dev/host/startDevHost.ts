@@ -15,6 +15,12 @@ import { createPreviewLoader } from "./previewCache";
 
 const LOOPBACK_HOSTNAMES: readonly string[] = ["127.0.0.1", "localhost"];
 const MAX_BODY_BYTE_COUNT = 256 * 1024 * 1024;
+const INACTIVE_TAB_HTML = `<!doctype html>
+<meta name="color-scheme" content="light dark">
+<title>Perennial</title>
+<p style="margin: 48px 24px; font: 16px system-ui; text-align: center">
+  Perennial is open in another tab. <a href="/">Use it here</a>
+</p>`;
 
 /** The app's web bundle: an `expo export` directory, or a running Metro server. */
 export type WebSource = { exportDirectory: string } | { metroUrl: string };
@@ -69,6 +75,9 @@ export async function startDevHost(options: DevHostOptions): Promise<DevHost> {
     done(null, body),
   );
   app.get(HOST_PATHS.config, async () => config);
+  app.get(HOST_PATHS.inactiveTab, (_request, reply) =>
+    reply.type("text/html").send(INACTIVE_TAB_HTML),
+  );
   registerPhotoRoutes(app, cameraRoll, createPreviewLoader(options.previewDirectory));
   registerJpegRoute(app);
   await app.register(serveStatic, {
