@@ -54,7 +54,7 @@ export interface PhotoLibrary {
   listPhotosInRange(startMs: number, endMs: number): Promise<LibraryPhoto[]>;
   /** Pages through all photos, undated ones included. Rejects if `cursor` is no longer valid. */
   listPhotoPage(cursor: string | null, pageSize: number): Promise<LibraryPage>;
-  /** Resolves to null if the photo does not exist or is not accessible. */
+  /** Null if the photo is deleted or outside the limited selection. Rejects without access. */
   getPhoto(libraryId: string): Promise<LibraryPhoto | null>;
   readMetadata(libraryId: string): Promise<PhotoMetadata>;
 

@@ -1,3 +1,5 @@
+import { chunk } from "es-toolkit";
+
 import { deleteUnlistedPhotos } from "../db/repositories/libraryCache";
 import type { ListingState } from "../db/repositories/listingState";
 import { loadListingState, saveListingState } from "../db/repositories/listingState";
@@ -7,7 +9,11 @@ import { cachePhotos } from "./cachePhotos";
 import { setScanProgress } from "./librarySlice";
 import type { ScanGate } from "./scanGate";
 
-const PAGE_SIZE = 500;
+// Both platforms run the whole query again for each page, so small pages are quadratic.
+export const PAGE_SIZE = 2500;
+
+// A page is cached in batches, so that a frame or the listing of a day never waits long.
+const BATCH_SIZE = 500;
 
 // A library that changes during every pass, as during a cloud restore, waits for the next scan.
 const MAX_PASS_COUNT = 3;
@@ -48,7 +54,14 @@ async function finishPass(
   return finishedState;
 }
 
-async function listNextPage(context: ServiceContext, state: ListingState): Promise<ListingState> {
+/** Returns the next checkpoint, or null if `gate` stopped the listing. */
+async function listNextPage(
+  context: ServiceContext,
+  enqueueListing: SerialQueue,
+  state: ListingState,
+  gate: ScanGate,
+): Promise<ListingState | null> {
+  if ((await gate()) === "stop") return null;
   const { photoLibrary } = context.ports;
   const page = await photoLibrary.listPhotoPage(state.cursor, PAGE_SIZE).catch((error: unknown) => {
     if (state.cursor === null) throw error;
@@ -57,14 +70,17 @@ async function listNextPage(context: ServiceContext, state: ListingState): Promi
   // iOS rejects a cursor whose photo has been deleted.
   if (page === null) return createNextPass(state, (await photoLibrary.getSummary()).revision);
 
-  await cachePhotos(context, page.photos, state.passNumber);
+  for (const batch of chunk(page.photos, BATCH_SIZE)) {
+    if ((await gate()) === "stop") return null;
+    await enqueueListing(() => cachePhotos(context, batch, state.passNumber));
+  }
   if (page.nextCursor === null) return finishPass(context, state);
   return { ...state, cursor: page.nextCursor, listedCount: state.listedCount + page.photos.length };
 }
 
 /**
  * Lists the whole library into the cache, with a checkpoint after each page.
- * `enqueueListing` keeps each page from interleaving with the listing of a single day.
+ * `enqueueListing` keeps each batch from interleaving with the listing of a single day.
  */
 export async function listLibrary(
   context: ServiceContext,
@@ -90,9 +106,9 @@ export async function listLibrary(
       setScanProgress(isFirstPass ? { listedCount: state.listedCount, totalCount } : null),
     );
 
-    if ((await gate()) === "stop") return;
-    const currentState = state;
-    state = await enqueueListing(() => listNextPage(context, currentState));
+    const nextState = await listNextPage(context, enqueueListing, state, gate);
+    if (nextState === null) return;
+    state = nextState;
   }
   store.dispatch(setScanProgress(null));
 }

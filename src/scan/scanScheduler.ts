@@ -1,5 +1,6 @@
 import { delay } from "es-toolkit";
 
+import { loadListingState } from "../db/repositories/listingState";
 import type { Unsubscribe } from "../ports/subscription";
 import type { ServiceContext } from "../services/serviceContext";
 import { selectViewedDate } from "../time/dateSlice";
@@ -7,6 +8,9 @@ import { runBackfill } from "./backfill";
 import { canReadLibrary, setDayScanResult, setPhotoAccess, setScanProgress } from "./librarySlice";
 import type { ScanGate } from "./scanGate";
 import type { Scanner } from "./scanner";
+
+// On a later launch the cached day is already drawing, and the backfill must not slow that down.
+const BACKFILL_DELAY_MS = 2000;
 
 /** Decides when to scan: the viewed day first, then the backfill, and only in the foreground. */
 export interface ScanScheduler {
@@ -20,12 +24,13 @@ export interface ScanScheduler {
 }
 
 export function createScanScheduler(
-  { ports, store, events }: ServiceContext,
+  { ports, database, store, events }: ServiceContext,
   scanner: Scanner,
 ): ScanScheduler {
   let currentScanNumber = 0;
   let isStarted = false;
   let isForeground = true;
+  let hasStartedBackfill = false;
 
   function cancelScan(): void {
     currentScanNumber += 1;
@@ -38,6 +43,11 @@ export function createScanScheduler(
   }
 
   async function scanRemainingDays(gate: ScanGate, isForced: boolean): Promise<void> {
+    if (!hasStartedBackfill) {
+      hasStartedBackfill = true;
+      const { completedRevision } = await loadListingState(database);
+      if (completedRevision !== null) await delay(BACKFILL_DELAY_MS);
+    }
     await scanner.scanLibrary({ gate, isForced });
     if ((await gate()) === "stop") return;
     // Only the full listing finds the viewed day's photos that have no library date.

@@ -2,11 +2,12 @@ import { range } from "es-toolkit";
 import fc from "fast-check";
 import { expect, it, vi } from "vitest";
 
+import { PAGE_SIZE } from "../../src/scan/listLibrary";
 import { HOUR_MS } from "../../src/time/calendarDate";
 import { createScriptedApp } from "../support/scriptedApp";
 
 const PHOTOS = [
-  ...range(2200).map((index) => ({
+  ...range(PAGE_SIZE + 600).map((index) => ({
     createdAt: Date.UTC(2019, 11, 1) + index * 13 * HOUR_MS,
     exifOffset: index % 2 ? "+09:00" : null,
   })),

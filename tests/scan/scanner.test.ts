@@ -1,6 +1,7 @@
 import { range } from "es-toolkit";
 import { describe, expect, it, onTestFinished, vi } from "vitest";
 
+import { PAGE_SIZE } from "../../src/scan/listLibrary";
 import { isScreenshot } from "../../src/scan/screenshot";
 import { HOUR_MS } from "../../src/time/calendarDate";
 import { createScriptedApp } from "../support/scriptedApp";
@@ -10,7 +11,7 @@ const PHOTOS = [2021, 2022, 2023].map((year) => ({
   fileName: `${year}.jpg`,
   takenAt: `${year}-01-08T10:00:00Z`,
 }));
-const OTHER_PHOTOS = range(2400).map((index) => ({
+const OTHER_PHOTOS = range(2 * PAGE_SIZE + 100).map((index) => ({
   createdAt: Date.UTC(2020, 2, 1) + index * HOUR_MS,
 }));
 
@@ -27,9 +28,10 @@ async function countAssets(app) {
   return rowCount;
 }
 
-function createGateStoppingAfter(stepCount: number) {
-  let remainingCount = stepCount;
-  return async () => (remainingCount-- > 0 ? "continue" : "stop");
+/** Stops a listing once it has stored one page. */
+function createSinglePageGate(app) {
+  const pageLimit = app.library.getCallCount("listPhotoPage") + 1;
+  return async () => (app.library.getCallCount("listPhotoPage") > pageLimit ? "stop" : "continue");
 }
 
 describe("scanning a day", () => {
@@ -127,22 +129,21 @@ describe("an unreadable photo", () => {
 describe("listing the library", () => {
   it("reports progress during the first pass and clears it at the end", async () => {
     const app = await createScriptedApp({ photos: OTHER_PHOTOS });
-    await app.services.scanner.scanLibrary({ gate: createGateStoppingAfter(1) });
+    await app.services.scanner.scanLibrary({ gate: createSinglePageGate(app) });
     const { listedCount, totalCount } = app.services.store.getState().library.scanProgress;
-    expect([listedCount, totalCount]).toEqual([await countAssets(app), 2400]);
+    expect([listedCount, totalCount]).toEqual([await countAssets(app), OTHER_PHOTOS.length]);
     await app.services.scanner.scanLibrary();
     expect(app.services.store.getState().library.scanProgress).toBeNull();
   });
 
-  it("resumes after a relaunch without repeating a page", async () => {
+  it("resumes after a relaunch from the last stored page", async () => {
     const app = await createScriptedApp({ photos: OTHER_PHOTOS });
-    const listPhotoPage = vi.spyOn(app.library, "listPhotoPage");
-    await app.services.scanner.scanLibrary({ gate: createGateStoppingAfter(2) });
+    await app.services.scanner.scanLibrary({ gate: createSinglePageGate(app) });
     await app.relaunch();
+    const listPhotoPage = vi.spyOn(app.library, "listPhotoPage");
     await app.services.scanner.scanLibrary();
-    const cursors = listPhotoPage.mock.calls.map(([cursor]) => cursor);
-    expect(cursors).toEqual([...new Set(cursors)]);
-    expect(await countAssets(app)).toBe(2400);
+    expect(listPhotoPage).toHaveBeenCalledTimes(2);
+    expect(await countAssets(app)).toBe(OTHER_PHOTOS.length);
   });
 
   it("lists nothing and decodes nothing when the library is unchanged", async () => {
@@ -160,12 +161,12 @@ describe("listing the library", () => {
     const app = await createScannedApp(OTHER_PHOTOS);
     app.library.removePhoto(app.library.listRecords()[7].libraryId);
     await app.services.scanner.scanLibrary();
-    expect(await countAssets(app)).toBe(2399);
+    expect(await countAssets(app)).toBe(OTHER_PHOTOS.length - 1);
   });
 
   it("ends with the right photos when the library changes between pages", async () => {
     const app = await createScannedApp(OTHER_PHOTOS);
-    await app.services.scanner.scanLibrary({ isForced: true, gate: createGateStoppingAfter(1) });
+    await app.services.scanner.scanLibrary({ isForced: true, gate: createSinglePageGate(app) });
     for (const record of app.library.listRecords().filter((_, index) => index % 100 === 0))
       app.library.removePhoto(record.libraryId);
     await app.services.scanner.scanLibrary();
@@ -177,10 +178,10 @@ describe("listing the library", () => {
 
   it("starts again when the library rejects the cursor", async () => {
     const app = await createScriptedApp({ photos: OTHER_PHOTOS });
-    await app.services.scanner.scanLibrary({ gate: createGateStoppingAfter(1) });
+    await app.services.scanner.scanLibrary({ gate: createSinglePageGate(app) });
     vi.spyOn(app.library, "listPhotoPage").mockRejectedValueOnce(new Error("Invalid cursor"));
     await app.services.scanner.scanLibrary();
-    expect(await countAssets(app)).toBe(2400);
+    expect(await countAssets(app)).toBe(OTHER_PHOTOS.length);
   });
 });
 
