@@ -1,9 +1,8 @@
-import { filterAsync } from "es-toolkit";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../components/AppText";
-import { Button } from "../components/Button";
+import { RoundButton } from "../components/RoundButton";
 import { useMemoriesQuery } from "../hooks/useMemoriesQuery";
 import { useServices } from "../hooks/useServices";
 import { GUTTER, MAX_CONTROL_FONT_SCALE } from "../styles/theme";
@@ -12,6 +11,9 @@ import { getYear } from "../time/calendarDate";
 import { DayCell } from "./DayCell";
 import { MonthGrid } from "./MonthGrid";
 import { getMonthName, listMonthDates } from "./months";
+
+/** Fits the heading and six weeks. A fixed height lets the list open directly at any month. */
+export const MONTH_HEIGHT = 372;
 
 interface CalendarMonthProps {
   monthStart: CalendarDate;
@@ -32,14 +34,23 @@ export function CalendarMonth({
     data: markedDates,
     isError,
     refetch,
-  } = useMemoriesQuery("markedDates", dates, () => filterAsync(dates, days.hasMemories));
+  } = useMemoriesQuery("markedDates", dates, () => days.listDatesWithMemories(dates));
 
   return (
     <View style={styles.month}>
-      <AppText variant="heading" role="heading" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-        {getMonthName(monthStart)}
-        <AppText variant="monoYear" color="supportingText">{` ${getYear(monthStart)}`}</AppText>
-      </AppText>
+      <View style={styles.header}>
+        <AppText variant="heading" role="heading" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+          {getMonthName(monthStart)}
+          <AppText variant="monoYear" color="supportingText">{` ${getYear(monthStart)}`}</AppText>
+        </AppText>
+        {isError && (
+          <RoundButton
+            icon="arrow-path"
+            label="Couldn’t mark the days. Try again"
+            onPress={() => void refetch()}
+          />
+        )}
+      </View>
       <MonthGrid
         monthStart={monthStart}
         renderDay={(date) => (
@@ -52,17 +63,16 @@ export function CalendarMonth({
           />
         )}
       />
-      {isError && (
-        <Button
-          variant="plain"
-          label="Couldn’t mark the days. Try again"
-          onPress={() => void refetch()}
-        />
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  month: { gap: 16, paddingHorizontal: GUTTER, paddingTop: 16, paddingBottom: 12 },
+  month: { height: MONTH_HEIGHT, paddingHorizontal: GUTTER },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    height: 64,
+  },
 });

@@ -1,7 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
 import { range } from "es-toolkit";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { useDispatch } from "react-redux";
 
 import { EdgeFade } from "../components/EdgeFade";
@@ -11,7 +10,7 @@ import { useGoBack } from "../hooks/useGoBack";
 import { useThemeColors } from "../styles/useTheme";
 import type { CalendarDate } from "../time/calendarDate";
 import { selectViewedDate, setBrowsedDate } from "../time/dateSlice";
-import { CalendarMonth } from "./CalendarMonth";
+import { CalendarMonth, MONTH_HEIGHT } from "./CalendarMonth";
 import { getMonthStart } from "./months";
 
 const PAST_MONTH_COUNT = 12;
@@ -36,7 +35,7 @@ export function CalendarSheet(): ReactNode {
   return (
     <Sheet title="Other days" isFullHeight>
       <View style={styles.list}>
-        <FlashList
+        <FlatList
           data={monthStarts}
           keyExtractor={(monthStart) => monthStart}
           renderItem={({ item }) => (
@@ -48,6 +47,13 @@ export function CalendarSheet(): ReactNode {
             />
           )}
           initialScrollIndex={Math.max(0, monthStarts.indexOf(getMonthStart(viewedDate)))}
+          getItemLayout={(_months, index) => ({
+            index,
+            length: MONTH_HEIGHT,
+            offset: index * MONTH_HEIGHT,
+          })}
+          initialNumToRender={2}
+          windowSize={3}
           showsVerticalScrollIndicator={false}
           contentContainerStyle={styles.content}
         />

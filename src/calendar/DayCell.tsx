@@ -49,7 +49,7 @@ export function DayCell({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  target: { alignItems: "center", paddingVertical: 3 },
+  target: { alignItems: "center", paddingVertical: 2 },
   circle: {
     width: MIN_TARGET_SIZE - 2,
     height: MIN_TARGET_SIZE - 2,

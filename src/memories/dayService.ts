@@ -1,13 +1,15 @@
+import { chunk, groupBy, range } from "es-toolkit";
+
 import { loadListingState } from "../db/repositories/listingState";
+import type { DayFilter } from "../db/repositories/viewableAssets";
 import {
   listAssetsById,
   listAssetsOnDays,
-  listYearsOnDays,
+  sampleAssetsOnDays,
 } from "../db/repositories/viewableAssets";
-import type { YearRange } from "../db/repositories/viewableAssets";
 import type { ServiceContext } from "../services/serviceContext";
 import type { CalendarDate } from "../time/calendarDate";
-import { addDays, getYear } from "../time/calendarDate";
+import { addDays, getMonthDay, getYear } from "../time/calendarDate";
 import { getCaptureDate } from "../time/captureTime";
 import type { Asset } from "./asset";
 import { getMatchingMonthDays } from "./rules/matching";
@@ -15,6 +17,8 @@ import type { DaySelection } from "./rules/selectDay";
 import { selectDay } from "./rules/selectDay";
 
 const MAX_NEAREST_DISTANCE_DAYS = 183;
+const SEARCH_BATCH_DATE_COUNT = 30;
+const SAMPLE_SIZE = 8;
 
 /** Reads days from SQLite. No method touches the photo library. */
 export interface DayService {
@@ -22,8 +26,11 @@ export interface DayService {
   loadAsset(assetId: string): Promise<Asset | null>;
   /** Returns the number of years with a memory, or null while the scan can still change it. */
   countYears(date: CalendarDate): Promise<number | null>;
-  /** A pending photo counts as a memory, because most are and opening the day scores it. */
-  hasMemories(date: CalendarDate): Promise<boolean>;
+  /**
+   * Filters at most a month of `dates`. A pending photo counts as a memory, because most are and
+   * opening the day scores it.
+   */
+  listDatesWithMemories(dates: readonly CalendarDate[]): Promise<CalendarDate[]>;
   /** Finds the closest other date with memories. The earlier date wins a tie. */
   findNearestDate(date: CalendarDate): Promise<CalendarDate | null>;
 }
@@ -35,29 +42,44 @@ function hasUndecidedYear(day: DaySelection): boolean {
   );
 }
 
+function mayHaveMemories(day: DaySelection): boolean {
+  return day.groups.length > 0 || hasUndecidedYear(day);
+}
+
+function getDayFilter(date: CalendarDate): DayFilter {
+  return {
+    monthDays: getMatchingMonthDays(date),
+    years: { firstYear: 0, lastYear: getYear(date) - 1 },
+  };
+}
+
 export function createDayService({ database, store }: ServiceContext): DayService {
-  async function loadYears(date: CalendarDate, years: YearRange): Promise<DaySelection> {
-    const assets = await listAssetsOnDays(database, getMatchingMonthDays(date), years);
+  async function loadDay(date: CalendarDate): Promise<DaySelection> {
+    const { monthDays, years } = getDayFilter(date);
+    const assets = await listAssetsOnDays(database, monthDays, years);
     return selectDay(date, assets, store.getState().settings);
   }
 
-  function loadDay(date: CalendarDate): Promise<DaySelection> {
-    return loadYears(date, { firstYear: 0, lastYear: getYear(date) - 1 });
-  }
-
-  // The rules treat each year independently, so the first year with a memory settles the answer.
-  async function hasMemories(date: CalendarDate): Promise<boolean> {
-    const years = await listYearsOnDays(database, getMatchingMonthDays(date), getYear(date) - 1);
-    for (const year of years) {
-      const day = await loadYears(date, { firstYear: year, lastYear: year });
-      if (day.groups.length > 0 || hasUndecidedYear(day)) return true;
+  // A few photos of a day usually include a memory, so the cost is the same in any library.
+  async function listDatesWithMemories(dates: readonly CalendarDate[]): Promise<CalendarDate[]> {
+    const sampledAssets = await sampleAssetsOnDays(database, dates.map(getDayFilter), SAMPLE_SIZE);
+    const samplesByMonthDay = groupBy(sampledAssets, (asset) => getMonthDay(getCaptureDate(asset)));
+    const matchingDates: CalendarDate[] = [];
+    for (const date of dates) {
+      const sample = getMatchingMonthDays(date).flatMap(
+        (monthDay) => samplesByMonthDay[monthDay] ?? [],
+      );
+      const isMatch =
+        mayHaveMemories(selectDay(date, sample, store.getState().settings)) ||
+        (sample.length >= SAMPLE_SIZE && mayHaveMemories(await loadDay(date)));
+      if (isMatch) matchingDates.push(date);
     }
-    return false;
+    return matchingDates;
   }
 
   return {
     loadDay,
-    hasMemories,
+    listDatesWithMemories,
 
     async loadAsset(assetId) {
       const [asset] = await listAssetsById(database, [assetId]);
@@ -72,10 +94,13 @@ export function createDayService({ database, store }: ServiceContext): DayServic
     },
 
     async findNearestDate(date) {
-      for (let distance = 1; distance <= MAX_NEAREST_DISTANCE_DAYS; distance += 1) {
-        for (const candidateDate of [addDays(date, -distance), addDays(date, distance)]) {
-          if (await hasMemories(candidateDate)) return candidateDate;
-        }
+      const datesByDistance = range(1, MAX_NEAREST_DISTANCE_DAYS + 1).flatMap((distance) => [
+        addDays(date, -distance),
+        addDays(date, distance),
+      ]);
+      for (const dates of chunk(datesByDistance, SEARCH_BATCH_DATE_COUNT)) {
+        const [nearestDate] = await listDatesWithMemories(dates);
+        if (nearestDate !== undefined) return nearestDate;
       }
       return null;
     },

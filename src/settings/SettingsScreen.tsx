@@ -7,15 +7,14 @@ import { Screen } from "../components/Screen";
 import { Section } from "../components/Section";
 import { useAppSelector } from "../hooks/useAppSelector";
 import { useServices } from "../hooks/useServices";
-import { formatTimeOfDay } from "../time/formatTime";
+import { useReminderSummary } from "../reminder/useReminderSummary";
 import { STRICTNESS_OPTIONS } from "./strictnessOptions";
 
 export function SettingsScreen(): ReactNode {
   const router = useRouter();
   const { system } = useServices().ports;
-  const { strictness, reminderOn, reminderTime } = useAppSelector((state) => state.settings);
-  const uses24HourClock = useAppSelector((state) => state.date.uses24HourClock);
-  const [hour, minute] = reminderTime.split(":").map(Number);
+  const strictness = useAppSelector((state) => state.settings.strictness);
+  const reminderSummary = useReminderSummary();
 
   return (
     <Screen title="Settings">
@@ -30,7 +29,7 @@ export function SettingsScreen(): ReactNode {
           <LinkRow
             icon="bell"
             title="Reminder"
-            value={reminderOn ? formatTimeOfDay(hour, minute, uses24HourClock) : "Off"}
+            value={reminderSummary}
             onPress={() => router.navigate("/settings/reminder")}
           />
         </RowGroup>

@@ -1,6 +1,6 @@
 import type { Mute } from "../memories/rules/mutes";
 import type { CalendarDate } from "../time/calendarDate";
-import { getMonthDay } from "../time/calendarDate";
+import { getMonthDay, getYear } from "../time/calendarDate";
 import { formatDate, formatMonthDay } from "../time/formatTime";
 
 export type MuteMode = "day" | "range" | "yearly";
@@ -33,5 +33,9 @@ export function buildMute({ mode, dates }: MuteDraft): Mute | null {
 export function formatMute(mute: Mute): string {
   if (mute.kind === "yearly") return `${formatMonthDay(mute.monthDay)}, every year`;
   if (mute.firstDate === mute.lastDate) return formatDate(mute.firstDate);
-  return `${formatDate(mute.firstDate)} to ${formatDate(mute.lastDate)}`;
+  const isSameYear = getYear(mute.firstDate) === getYear(mute.lastDate);
+  const firstText = isSameYear
+    ? formatMonthDay(getMonthDay(mute.firstDate))
+    : formatDate(mute.firstDate);
+  return `${firstText} to ${formatDate(mute.lastDate)}`;
 }

@@ -11,7 +11,7 @@ import { SHADOWS, SPRINGS } from "../styles/theme";
 const PRINTS = [
   {
     image: require("../../assets/images/sample-3.jpg"),
-    caption: "9 years ago",
+    caption: "",
     rotation: -9,
     offsetRatio: -0.3,
   },

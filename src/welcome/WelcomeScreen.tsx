@@ -17,7 +17,8 @@ const FIRST_RUN_TEXT = {
   heading: "This day, every year",
   message:
     "Each morning, see the photos you took on today’s date, without the screenshots, receipts and bursts.",
-  action: "Allow photo access",
+  // App Review rejects a button that says "Allow" before the system prompt.
+  action: "Continue",
 };
 
 const DENIED_TEXT = {
@@ -72,7 +73,8 @@ export function WelcomeScreen({ isDenied }: { isDenied: boolean }): ReactNode {
             style={styles.button}
           />
           <AppText variant="small" color="supportingText" isCentered>
-            It all happens on your phone, even offline. No ads, no tracking.
+            Perennial needs access to your photos. It reads them on this phone, offline, with no
+            tracking.
           </AppText>
         </View>
       </ScrollView>

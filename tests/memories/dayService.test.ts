@@ -46,23 +46,34 @@ describe("countYears", () => {
   });
 });
 
-describe("hasMemories", () => {
+describe("listDatesWithMemories", () => {
   it("looks past a year that holds only clutter", async () => {
     const app = await createListedApp();
     await app.services.scanner.analyzeDay(TOMORROW);
-    expect(await app.services.days.hasMemories(TOMORROW)).toBe(true);
+    expect(await app.services.days.listDatesWithMemories([TOMORROW, "2027-01-10"])).toEqual([
+      TOMORROW,
+    ]);
   });
 
-  it("is false for a day that holds only clutter", async () => {
+  it("finds one memory among many screenshots", async () => {
+    const screenshots = Array.from({ length: 40 }, (_, index) => ({
+      takenAt: `${2016 + (index % 10)}-01-09T10:00:00Z`,
+      hasScreenshotFlag: true,
+    }));
+    const app = await createListedApp([...screenshots, PHOTOS[0]]);
+    expect(await app.services.days.listDatesWithMemories([TOMORROW])).toEqual([TOMORROW]);
+  });
+
+  it("omits a day that holds only clutter", async () => {
     const app = await createListedApp([PHOTOS[3]]);
     await app.services.scanner.analyzeDay(TOMORROW);
-    expect(await app.services.days.hasMemories(TOMORROW)).toBe(false);
+    expect(await app.services.days.listDatesWithMemories([TOMORROW])).toEqual([]);
   });
 
-  it("is false for a muted day", async () => {
+  it("omits a muted day", async () => {
     const app = await createListedApp();
     await app.services.settings.setMuted({ kind: "yearly", monthDay: "01-09" }, true);
-    expect(await app.services.days.hasMemories(TOMORROW)).toBe(false);
+    expect(await app.services.days.listDatesWithMemories([TOMORROW])).toEqual([]);
   });
 });
 

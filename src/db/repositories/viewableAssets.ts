@@ -94,22 +94,52 @@ async function queryAssets(
   return rows.map(toAsset);
 }
 
+/** Both bounds are inclusive. */
 export interface YearRange {
   firstYear: number;
   lastYear: number;
 }
 
+export interface DayFilter {
+  monthDays: readonly MonthDay[];
+  years: YearRange;
+}
+
+function getDayCondition({ monthDays }: DayFilter): string {
+  return `month_day IN (${monthDays.map(() => "?").join(",")}) AND year BETWEEN ? AND ?`;
+}
+
+function getDayParameters({ monthDays, years }: DayFilter): SqlValue[] {
+  return [...monthDays, years.firstYear, years.lastYear];
+}
+
 export function listAssetsOnDays(
   connection: SqlConnection,
   monthDays: readonly MonthDay[],
-  { firstYear, lastYear }: YearRange,
+  years: YearRange,
 ): Promise<Asset[]> {
-  const placeholders = monthDays.map(() => "?").join(",");
-  return queryAssets(connection, `month_day IN (${placeholders}) AND year BETWEEN ? AND ?`, [
-    ...monthDays,
-    firstYear,
-    lastYear,
-  ]);
+  const filter = { monthDays, years };
+  return queryAssets(connection, getDayCondition(filter), getDayParameters(filter));
+}
+
+/** Returns at most `rowLimit` assets for each of `filters`, in one statement. */
+export async function sampleAssetsOnDays(
+  connection: SqlConnection,
+  filters: readonly DayFilter[],
+  rowLimit: number,
+): Promise<Asset[]> {
+  const subqueries = filters.map(
+    (filter) =>
+      `SELECT id FROM (SELECT id FROM viewable_assets WHERE ${getDayCondition(filter)} LIMIT ?)`,
+  );
+  const rows = await connection.queryRows<{ id: string }>(
+    subqueries.join(" UNION ALL "),
+    filters.flatMap((filter) => [...getDayParameters(filter), rowLimit]),
+  );
+  return listAssetsById(
+    connection,
+    rows.map((row) => row.id),
+  );
 }
 
 /** Omits the ids of missing and undated assets. */
@@ -122,19 +152,4 @@ export function listAssetsById(
     "id IN (SELECT value FROM json_each(?)) AND taken_at IS NOT NULL",
     [JSON.stringify(assetIds)],
   );
-}
-
-/** Returns the years up to `lastYear` that have an asset on `monthDays`, newest first. */
-export async function listYearsOnDays(
-  connection: SqlConnection,
-  monthDays: readonly MonthDay[],
-  lastYear: number,
-): Promise<number[]> {
-  const placeholders = monthDays.map(() => "?").join(",");
-  const rows = await connection.queryRows<{ year: number }>(
-    `SELECT DISTINCT year FROM viewable_assets
-     WHERE month_day IN (${placeholders}) AND year <= ? ORDER BY year DESC`,
-    [...monthDays, lastYear],
-  );
-  return rows.map((row) => row.year);
 }
