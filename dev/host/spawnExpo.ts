@@ -13,6 +13,8 @@ export function spawnExpo(cliArguments: readonly string[]): ChildProcess {
       EXPO_OFFLINE: "1",
       EXPO_NO_TELEMETRY: "1",
       EXPO_NO_TYPESCRIPT_SETUP: "1",
+      // Otherwise the CLI downloads the native debugger and advertises itself over Bonjour.
+      EXPO_UNSTABLE_HEADLESS: "1",
     },
     stdio: ["ignore", "inherit", "inherit"],
   });

@@ -53,7 +53,7 @@ function computeCreatedAt(tags: ExpandedTags, resolvePhoneOffset: OffsetResolver
 }
 
 function hasScreenshotComment({ exif, xmp }: ExpandedTags): boolean {
-  const exifValue = exif?.UserComment?.value;
+  const exifValue = (exif?.UserComment as { value: unknown } | undefined)?.value;
   const exifComment = Array.isArray(exifValue)
     ? exifValue
         .map((item) => (typeof item === "number" ? String.fromCharCode(item) : item))

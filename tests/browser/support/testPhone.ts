@@ -99,7 +99,10 @@ export class TestPhone {
   /** Kills the app and starts it again at `route`. Its data and the phone's state persist. */
   async reopen(route = "/") {
     await this.page.goto(this.getUrl(route));
-    await this.page.waitForFunction(() => window.simulatedPhone !== undefined);
+    // On the panel page, the app is in the first frame.
+    await this.page.waitForFunction(() =>
+      Boolean(window.simulatedPhone ?? frames[0]?.simulatedPhone),
+    );
   }
 
   async addPhotos(photos: readonly PhotoFileSpec[]) {
