@@ -1,5 +1,9 @@
 import type { ExportEntry } from "../files/exportEntry";
-import { getMediaTypeFromBytes, getMediaTypeFromName } from "../files/mediaType";
+import {
+  getMediaTypeFromBytes,
+  getMediaTypeFromName,
+  isUnsupportedImage,
+} from "../files/mediaType";
 import { ImportError } from "../importProblem";
 import { MAX_PHOTO_BYTE_COUNT, MAX_PHOTO_PIXEL_COUNT } from "../limits";
 import type { SkippedItem, SkipReason } from "../readers/exportReader";
@@ -11,19 +15,19 @@ export interface ImageFile extends ImageInfo {
 }
 
 async function classifyEntry(entry: ExportEntry): Promise<ImageFile | SkipReason> {
-  const isTooLarge = entry.byteCount > MAX_PHOTO_BYTE_COUNT;
   // A likely video is identified from its header, so that its gigabytes stay unread.
-  if (isTooLarge || getMediaTypeFromName(entry.name) !== "image") {
-    const mediaType = getMediaTypeFromBytes(await entry.readHeader());
-    if ((mediaType ?? getMediaTypeFromName(entry.name)) === "video") return "video";
-    if (isTooLarge) return "tooLarge";
+  const namedType = getMediaTypeFromName(entry.name);
+  if (namedType !== "image") {
+    const mediaType = getMediaTypeFromBytes(await entry.readHeader()) ?? namedType;
+    if (mediaType === "video") return "video";
   }
+  if (entry.byteCount > MAX_PHOTO_BYTE_COUNT) return "tooLarge";
 
   const bytes = await entry.readBytes();
   const info = readImageInfo(bytes);
   if (info === null) {
-    const mediaType = getMediaTypeFromBytes(bytes);
-    return mediaType === "image" ? "unsupported" : (mediaType ?? "malformed");
+    if (getMediaTypeFromBytes(bytes) === "video") return "video";
+    return isUnsupportedImage(bytes) ? "unsupported" : "malformed";
   }
   const pixelCount = info.uprightSize.width * info.uprightSize.height;
   return pixelCount > MAX_PHOTO_PIXEL_COUNT ? "tooLarge" : { ...info, bytes };

@@ -53,8 +53,8 @@ export async function storeComposite(
   overlay: Overlay,
 ): Promise<StoredImage | null> {
   const { fileStorage, imageEncoder } = ports;
-  const overlayImage = await readImage(overlay.entry);
-  if (isSkipped(overlayImage)) return null;
+  const overlayImage = overlay.entry && (await readImage(overlay.entry));
+  if (overlayImage === null || isSkipped(overlayImage)) return null;
 
   // Image loaders cache by URI, so each photo's layers get paths of their own.
   async function writeLayer(layerName: string, layer: ImageFile): Promise<string> {

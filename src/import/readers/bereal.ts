@@ -3,7 +3,6 @@ import { z } from "zod";
 
 import type { Coordinates } from "../../memories/asset";
 import type { EntryLookup } from "../files/entryLookup";
-import type { ExportEntry } from "../files/exportEntry";
 import { readJson } from "../files/exportEntry";
 import { getMediaTypeFromName } from "../files/mediaType";
 import { groupByKey } from "../groupByKey";
@@ -67,12 +66,26 @@ function getMomentId({ time, backPath }: Moment): string {
   return `${Math.floor(time.instantMs / 1000)} ${getReferenceName(backPath).toLowerCase()}`;
 }
 
-/** Paths contain a user id directory that the zip lacks, so only the name is compared. */
-function listStills({ backPath, frontPath }: Moment, lookup: EntryLookup): ExportEntry[] {
-  return [backPath, frontPath]
-    .filter(isNotNil)
-    .flatMap((path) => lookup.listByName(path).slice(0, 1))
-    .filter((entry) => getMediaTypeFromName(entry.name) !== "video");
+/** Merges the listings of one moment in memories.json and posts.json. */
+function toItem(listings: Moment[], lookup: EntryLookup, fallbackTimeZone?: string): ExportItem {
+  const [moment] = listings;
+  const [photoPath = moment.backPath, insetPath] = [moment.backPath, moment.frontPath].filter(
+    (path) => path !== undefined && getMediaTypeFromName(path) !== "video",
+  );
+  // Paths contain a user id directory that the zip lacks, so only the name is compared.
+  const [entry] = lookup.listByName(photoPath);
+  if (entry === undefined) return createMissingItem(photoPath);
+  return {
+    entry,
+    externalId: getMomentId(moment),
+    time: moment.time,
+    coordinates: listings.map((listing) => listing.coordinates).find(isNotNil) ?? null,
+    isIndexed: true,
+    overlay: insetPath
+      ? { entry: lookup.listByName(insetPath)[0] ?? null, placement: "inset" }
+      : undefined,
+    fallbackTimeZone,
+  };
 }
 
 export const berealReader: ExportReader = {
@@ -93,22 +106,8 @@ export const berealReader: ExportReader = {
     }
 
     const fallbackTimeZone = await readTimeZone(input);
-    for (const [externalId, listings] of groupByKey(moments, getMomentId)) {
-      const [moment] = listings;
-      const [entry, insetEntry] = listStills(moment, input.lookup);
-      if (entry === undefined) {
-        items.push(createMissingItem(moment.backPath));
-        continue;
-      }
-      items.push({
-        entry,
-        externalId,
-        time: moment.time,
-        coordinates: listings.map((listing) => listing.coordinates).find(isNotNil) ?? null,
-        isIndexed: true,
-        overlay: insetEntry && { entry: insetEntry, placement: "inset" },
-        fallbackTimeZone,
-      });
+    for (const listings of groupByKey(moments, getMomentId).values()) {
+      items.push(toItem(listings, input.lookup, fallbackTimeZone));
     }
     return { items, problems: [] };
   },

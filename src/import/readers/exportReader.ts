@@ -10,7 +10,8 @@ import type { ExportFormat, ImportProblem } from "../importProblem";
 import type { StatedTime } from "./statedTime";
 
 export interface Overlay {
-  entry: ExportEntry;
+  /** Null if the export lists the overlay and lacks its file. */
+  entry: ExportEntry | null;
   /** "cover" is a transparent caption layer; "inset" is a second photo in a corner. */
   placement: "cover" | "inset";
 }

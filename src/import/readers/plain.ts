@@ -62,8 +62,8 @@ function isItemList(json: unknown): json is unknown[] {
   return (
     Array.isArray(json) &&
     json.some((row) => {
-      const { mediaPath, takenAt, externalId } = readFields(row);
-      return typeof mediaPath === "string" && (takenAt ?? externalId) !== undefined;
+      const { mediaPath, takenAt } = readFields(row);
+      return typeof mediaPath === "string" && takenAt !== undefined;
     })
   );
 }
