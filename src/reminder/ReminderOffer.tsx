@@ -1,4 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { Button } from "../components/Button";
@@ -6,23 +5,21 @@ import { Notice } from "../components/Notice";
 import { showToast } from "../components/toastStore";
 import { useAppSelector } from "../hooks/useAppSelector";
 import { useServices } from "../hooks/useServices";
+import { useUpdateSettings } from "../settings/useUpdateSettings";
 import { useReminderState } from "./useReminderState";
 
 const REFUSAL_TOAST_DURATION_MS = 8000;
 
 /** A card at the end of Today, from the first completed scan until the user answers it. */
 export function ReminderOffer(): ReactNode {
-  const { ports, settings } = useServices();
+  const { ports } = useServices();
   const { formattedTime, enableReminder } = useReminderState();
   const isVisible = useAppSelector(
     (state) =>
       !state.settings.hasOfferedReminder &&
-      state.date.browsedDate === null &&
       state.library.dayScanResults[state.date.today] === "complete",
   );
-  const { mutate: declineOffer } = useMutation({
-    mutationFn: () => settings.updateSettings({ hasOfferedReminder: true }),
-  });
+  const updateSettings = useUpdateSettings();
 
   function showResult(permission: "granted" | "denied"): void {
     if (permission === "granted") {
@@ -44,7 +41,11 @@ export function ReminderOffer(): ReactNode {
       message={`One notification at ${formattedTime}. You can change the time in Settings.`}
     >
       <Button label="Remind me" variant="outlined" onPress={() => enableReminder(showResult)} />
-      <Button label="No thanks" variant="plain" onPress={() => declineOffer()} />
+      <Button
+        label="No thanks"
+        variant="plain"
+        onPress={() => updateSettings({ hasOfferedReminder: true })}
+      />
     </Notice>
   );
 }

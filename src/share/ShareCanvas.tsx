@@ -45,7 +45,7 @@ export function ShareCanvas({
     paddingBottom: BOTTOM_PADDING * scale,
     backgroundColor: colors.page,
   };
-  const printStyle = {
+  const shadowStyle = {
     boxShadow: `0 ${SHADOW_OFFSET * scale}px ${SHADOW_BLUR * scale}px rgba(0, 0, 0, 0.18)`,
   };
   const wordmarkStyle = {
@@ -57,23 +57,25 @@ export function ShareCanvas({
 
   return (
     <View ref={ref} collapsable={false} style={[styles.canvas, canvasStyle]}>
-      <Print
-        layout={mapValues(getCanvasPrintLayout(photo), (length) => length * scale)}
-        caption={String(photo.year)}
-        style={printStyle}
-      >
-        <Image
-          source={{ uri: photo.uri }}
-          contentFit="fill"
-          cachePolicy="none"
-          loading="eager"
-          accessibilityLabel=""
-          accessibilityIgnoresInvertColors
-          onDisplay={onPhotoDisplay}
-          onError={onPhotoError}
-          style={StyleSheet.absoluteFill}
-        />
-      </Print>
+      <View style={shadowStyle}>
+        <Print
+          layout={mapValues(getCanvasPrintLayout(photo), (length) => length * scale)}
+          caption={String(photo.year)}
+          style={styles.print}
+        >
+          <Image
+            source={{ uri: photo.uri }}
+            contentFit="fill"
+            cachePolicy="none"
+            loading="eager"
+            accessibilityLabel=""
+            accessibilityIgnoresInvertColors
+            onDisplay={onPhotoDisplay}
+            onError={onPhotoError}
+            style={StyleSheet.absoluteFill}
+          />
+        </Print>
+      </View>
       <Text allowFontScaling={false} style={[styles.wordmark, wordmarkStyle]}>
         Perennial
       </Text>
@@ -83,5 +85,7 @@ export function ShareCanvas({
 
 const styles = StyleSheet.create({
   canvas: { alignItems: "center", justifyContent: "center" },
+  // The parent casts the shadow, because view-shot in a browser paints a view's own shadow over it.
+  print: { boxShadow: "none" },
   wordmark: { position: "absolute", fontFamily: FONT_FAMILIES.mono },
 });
