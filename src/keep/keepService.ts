@@ -43,9 +43,7 @@ export function createKeepService(core: CoreServices): KeepService {
   // Kept for a user who subscribes or signs in after seeing Today.
   let surfacedAssetIds: string[] = [];
 
-  const uploadTask = createBackgroundTask(ports.clock, () =>
-    drainUploadQueue(context, () => void syncTask.requestRun()),
-  );
+  const uploadTask = createBackgroundTask(ports.clock, () => drainUploadQueue(context));
 
   const enqueueTask = createBackgroundTask(ports.clock, async () => {
     await sessions.restoreSession();
@@ -57,15 +55,14 @@ export function createKeepService(core: CoreServices): KeepService {
   const deletionTask = createBackgroundTask(ports.clock, async () => {
     const session = await getOnlineSession(context);
     if (session === null) return null;
-    // A copy that was unhidden during its deletion is queued again.
-    return deleteHiddenCopies(context, session).finally(() => void uploadTask.requestRun());
+    return deleteHiddenCopies(context, session, () => void uploadTask.requestRun());
   });
 
   const syncTask = createBackgroundTask(ports.clock, async () => {
     const session = await getOnlineSession(context);
     if (session === null) return null;
-    await runWithCopyLock(() => syncChangedCopies(context, session));
-    void processCopies();
+    const hasListed = await runWithCopyLock(() => syncChangedCopies(context, session));
+    if (hasListed) void Promise.all([enqueueTask.requestRun(), deletionTask.requestRun()]);
     return null;
   });
 
@@ -82,9 +79,7 @@ export function createKeepService(core: CoreServices): KeepService {
 
   async function runPendingWork(): Promise<void> {
     await Promise.allSettled([sessions.restoreSession(), clearStagingDirectory()]);
-    await Promise.all([subscription.refreshEntitlement(), syncTask.requestRun()]);
-    await enqueueTask.requestRun();
-    await processCopies();
+    await Promise.all([subscription.refreshEntitlement(), syncTask.requestRun(), processCopies()]);
   }
 
   function handleSignIn(): Promise<void> {
@@ -142,9 +137,9 @@ export function createKeepService(core: CoreServices): KeepService {
       if (sessions.getSession() === null) return "not-subscribed";
       const session = await getOnlineSession(context);
       if (session === null) return "offline";
-      // A copy that failed verification is left in the queue.
+      // Verification can requeue this copy, or list a hidden one.
       return runWithCopyLock(() => deleteOriginal(context, session, assetId)).finally(
-        () => void uploadTask.requestRun(),
+        () => void processCopies(),
       );
     },
   };

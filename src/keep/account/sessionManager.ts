@@ -1,4 +1,4 @@
-import { once } from "es-toolkit";
+import { isEqual, once } from "es-toolkit";
 
 import type { Session } from "../../../api/accounts";
 import { sessionSchema } from "../../../api/accounts";
@@ -46,7 +46,10 @@ export function createSessionManager({
     const account = await loadCurrentAccount(database);
     const summary = account ? await loadCopySummary(database, account.userId) : EMPTY_SUMMARY;
     const hasSession = account !== null && account.userId === currentSession?.userId;
-    store.dispatch(setAccountState({ account, hasSession, summary }));
+    const state = store.getState().keep;
+    const changes = { account, hasSession, summary };
+    if (!state.isLoaded || !isEqual(state, { ...state, ...changes }))
+      store.dispatch(setAccountState(changes));
   });
 
   function createAccountSession({ userId, token }: Session): AccountSession {

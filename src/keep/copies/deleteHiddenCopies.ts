@@ -58,6 +58,7 @@ async function deleteHiddenCopy(
 export async function deleteHiddenCopies(
   context: KeepContext,
   session: AccountSession,
+  requestUploads: () => void,
 ): Promise<number | null> {
   const { ports, database, sessions } = context;
   const errors: unknown[] = [];
@@ -66,7 +67,8 @@ export async function deleteHiddenCopies(
     await context
       .runWithCopyLock(() => deleteHiddenCopy(context, session, assetId))
       .catch((error: unknown) => errors.push(error));
-    await sessions.publishState();
+    // The copy is due for upload if it was unhidden meanwhile.
+    requestUploads();
   }
   if (errors.length > 0) throw errors[0];
 

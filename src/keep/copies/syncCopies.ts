@@ -118,16 +118,20 @@ async function matchesServerTotals(
   );
 }
 
-/** Costs one small request unless the server has changed. The caller must hold the copy lock. */
+/**
+ * Costs one small request, and returns false, unless the server has changed. The caller must hold
+ * the copy lock.
+ */
 export async function syncChangedCopies(
   context: KeepContext,
   session: AccountSession,
-): Promise<void> {
+): Promise<boolean> {
   const syncedAt = context.store.getState().keep.account?.syncedAt ?? null;
   const isListingRecent =
     syncedAt !== null && Math.abs(context.ports.clock.getNow() - syncedAt) < MAX_LISTING_AGE_MS;
-  if (isListingRecent && (await matchesServerTotals(context, session))) return;
+  if (isListingRecent && (await matchesServerTotals(context, session))) return false;
   await syncAllCopies(context, session);
+  return true;
 }
 
 /**

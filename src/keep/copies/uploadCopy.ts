@@ -14,7 +14,7 @@ import type { CopyKey, FailureReason, KeptCopy } from "./keptCopy";
 import { hasImage } from "./keptCopy";
 import type { EncodedImage } from "./originals";
 import { encodeOriginal, findOriginal, getStagingPath } from "./originals";
-import { detachImage } from "./preserveImage";
+import { detachImage, fetchImageBytes } from "./preserveImage";
 
 type AttemptResult =
   | { outcome: "stored"; source: EncodedImage }
@@ -32,8 +32,12 @@ function classifyError(error: unknown): AttemptResult {
   return { outcome: "failed", reason: code === "quota_exceeded" ? "quota" : "rejected" };
 }
 
-/** Prefers the original to the retained image. Returns null if neither may be uploaded. */
-async function prepareSource(context: KeepContext, copy: KeptCopy): Promise<EncodedImage | null> {
+/** Prefers the original to the copy's existing image. Returns null if there is neither. */
+async function prepareSource(
+  context: KeepContext,
+  session: AccountSession,
+  copy: KeptCopy,
+): Promise<EncodedImage | null> {
   const original = await findOriginal(context, copy.assetId);
   if (original.status === "unknown") throw new Error("The asset's row does not match the library");
   if (original.status === "present") {
@@ -42,9 +46,12 @@ async function prepareSource(context: KeepContext, copy: KeptCopy): Promise<Enco
     if (eligibility === "eligible") return encodeOriginal(context, original.asset);
     if (eligibility === "unscored") throw new Error("The asset has not been scored since its edit");
   }
-  if (!copy.isRetained || !hasImage(copy)) return null;
-  const path = getRetainedPath(copy);
-  return { image: copy.image, path, bytes: await context.ports.fileStorage.readFile(path) };
+  if (!hasImage(copy)) return null;
+  // After a lost reply, the server can hold the last copy of a photo that was since deleted.
+  const bytes = await fetchImageBytes(context, session, copy);
+  if (bytes === null) return null;
+  await context.files.retainImage(copy, bytes);
+  return { image: copy.image, bytes, path: getRetainedPath(copy) };
 }
 
 async function sendCopy(
@@ -53,7 +60,7 @@ async function sendCopy(
   copy: KeptCopy,
 ): Promise<AttemptResult> {
   const { database } = context;
-  const source = await prepareSource(context, copy);
+  const source = await prepareSource(context, session, copy);
   if (source === null) return { outcome: "no-source" };
   const { image, path, asset } = source;
   if (asset !== undefined && hasImage(copy) && !isOriginalOf(copy.image, asset))
@@ -104,7 +111,6 @@ export async function uploadCopy(
       break;
     }
     case "no-source":
-      // If the server holds a version after all, the next sync restores the row.
       await deleteCopyRow(database, key);
       break;
     default:

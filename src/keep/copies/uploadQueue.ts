@@ -1,3 +1,5 @@
+import { difference } from "es-toolkit";
+
 import {
   clearRetryDelays,
   insertQueuedCopies,
@@ -7,7 +9,6 @@ import {
 import { saveEntitlement } from "../../db/repositories/keepAccounts";
 import { applyCopyEvent, findCopies } from "../../db/repositories/keptCopies";
 import { listAssetsById } from "../../db/repositories/viewableAssets";
-import type { Asset } from "../../memories/asset";
 import type { AccountSession } from "../account/sessionManager";
 import type { KeepContext } from "../keepContext";
 import { getOnlineSession } from "../keepContext";
@@ -22,43 +23,45 @@ import { uploadCopy } from "./uploadCopy";
 // One photo is encoded while the others are in transit.
 const MAX_BATCH_SIZE = 4;
 
-async function requeueOutdatedCopies(
-  { database }: KeepContext,
-  userId: string,
-  assets: readonly Asset[],
-): Promise<void> {
-  const copies = await findCopies(
-    database,
-    userId,
-    assets.map(({ id }) => id),
+/** Today can have surfaced a photo before its restored copy, which has another id, was known. */
+async function excludeDuplicates(
+  { days, store }: KeepContext,
+  assetIds: string[],
+): Promise<string[]> {
+  if (assetIds.length === 0) return assetIds;
+  const { exclusions } = await days.loadDay(store.getState().date.today);
+  const duplicates = exclusions.filter(({ reason }) => reason === "duplicate");
+  return difference(
+    assetIds,
+    duplicates.map(({ asset }) => asset.id),
   );
-  for (const asset of assets) {
-    const copy = copies.get(asset.id);
-    if (copy?.state === "stored" && hasImage(copy) && !isImageUpToDate(copy.image, asset))
-      await applyCopyEvent(database, copy, { type: "requeued" });
-  }
 }
 
-/** Also enqueues after a 401 or expiry, so that sign-in or renewal has nothing to catch up on. */
+/** Also enqueues after a 401 or expiry, so that sign-in or renewal misses no memory. */
 export async function enqueueAssets(
   context: KeepContext,
   assetIds: readonly string[],
 ): Promise<void> {
   const { database, store, sessions } = context;
-  const state = store.getState();
-  if (state.keep.account === null || !selectHasSubscribed(state)) return;
-  const { userId } = state.keep.account;
+  const { account } = store.getState().keep;
+  if (account === null || account.syncedAt === null || !selectHasSubscribed(store.getState()))
+    return;
+  const { userId } = account;
   const assets = (await listAssetsById(database, assetIds)).filter(
     (asset) => asset.source.kind !== "copy" && getUploadEligibility(asset) === "eligible",
   );
+  const copies = await findCopies(database, userId, assetIds);
+
   // New rows do not wait for the lock, so closing the app during a slow request loses none.
-  await insertQueuedCopies(
-    database,
-    userId,
-    assets.map(({ id }) => id),
-  );
+  const newIds = assets.map(({ id }) => id).filter((id) => !copies.has(id));
+  await insertQueuedCopies(database, userId, await excludeDuplicates(context, newIds));
   await sessions.publishState();
-  await context.runWithCopyLock(() => requeueOutdatedCopies(context, userId, assets));
+
+  for (const asset of assets) {
+    const copy = copies.get(asset.id);
+    if (copy?.state === "stored" && hasImage(copy) && !isImageUpToDate(copy.image, asset))
+      await context.runWithCopyLock(() => applyCopyEvent(database, copy, { type: "requeued" }));
+  }
 }
 
 export async function retryCopies({ database }: KeepContext, userId: string): Promise<void> {
@@ -109,17 +112,13 @@ async function uploadBatch(context: KeepContext): Promise<UploadOutcome[] | null
 }
 
 /** Uploads every due copy. Returns the delay in milliseconds until the next retry, if any. */
-export async function drainUploadQueue(
-  context: KeepContext,
-  requestSync: () => void,
-): Promise<number | null> {
+export async function drainUploadQueue(context: KeepContext): Promise<number | null> {
   const { ports, store, sessions } = context;
   let outcomes: UploadOutcome[] | null;
   do {
     outcomes = await context.runWithCopyLock(() => uploadBatch(context));
     await sessions.publishState();
     if (outcomes === null) return null;
-    if (outcomes.includes("no-source")) requestSync();
   } while (outcomes.length > 0);
   const { nextAttemptAt } = store.getState().keep.summary;
   return nextAttemptAt === null ? null : Math.max(0, nextAttemptAt - ports.clock.getNow());

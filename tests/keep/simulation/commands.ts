@@ -1,0 +1,166 @@
+import fc from "fast-check";
+
+import { BackendError } from "../../../src/ports/keepBackend";
+import { MINUTE_MS } from "../../../src/time/calendarDate";
+import type { KeepModel } from "./model";
+import { SLOT_COUNT } from "./model";
+import type { Picture } from "./pictures";
+import { decodePicture } from "./pictures";
+import { createPhoto } from "./simulatedPhone";
+import type { Fault, Route } from "./simulatedServer";
+
+const FAULTY_ROUTES: (Route | undefined)[] = ["uploadCopy", "deleteCopy", undefined];
+const WAIT_DURATIONS_MS = [6000, MINUTE_MS, 31 * MINUTE_MS];
+
+function findPhoto({ phone }: KeepModel, slot: number) {
+  return phone.library.listRecords().find(({ fileName }) => fileName === `picture-${slot}.jpg`);
+}
+
+async function findMemory({ phone }: KeepModel, slot: number) {
+  return (await phone.listMemories()).find(({ asset }) => asset.fileName === `picture-${slot}.jpg`);
+}
+
+/** The screens allow one of these actions at a time. */
+async function runBlockingAction(model: KeepModel, action: () => Promise<unknown>) {
+  if (model.isUserWaiting || !model.phone.state.isLoaded) return;
+  model.isUserWaiting = true;
+  try {
+    await action();
+  } catch (error) {
+    if (!(error instanceof BackendError)) throw error;
+  } finally {
+    model.isUserWaiting = false;
+  }
+}
+
+function deleteOriginal(model: KeepModel, slot: number, response: "deleted" | "cancelled") {
+  return runBlockingAction(model, async () => {
+    model.phone.library.setDeletionResponse(response);
+    const memory = await findMemory(model, slot);
+    if (memory) await model.phone.keep.deleteOriginal(memory.asset.id);
+  });
+}
+
+async function unhideAsset(model: KeepModel, assetId: string | undefined) {
+  if (assetId === undefined) return;
+  model.settledHiddenIds = model.settledHiddenIds.filter((id) => id !== assetId);
+  await model.phone.services.curation.unhideMemory(assetId);
+}
+
+function editPhoto(model: KeepModel, slot: number, edit: (picture: Picture) => Picture) {
+  const photo = findPhoto(model, slot);
+  if (photo === undefined || model.isUserWaiting) return;
+  const picture = edit(decodePicture(photo.uri));
+  const width = picture.isCropped ? 3500 : photo.width;
+  model.phone.library.editPhoto(photo.libraryId, { uri: JSON.stringify(picture), width });
+}
+
+function injectFault({ phone }: KeepModel, fault: Fault, index: number) {
+  phone.server.setFault(fault, { route: FAULTY_ROUTES[index], requestCount: 4 });
+}
+
+/** Each takes an index from 0 to 2, which selects a slot or a variant. */
+const COMMANDS = {
+  surface: ({ phone }) => phone.openToday(),
+  async hide(model, slot) {
+    model.recentlyHiddenSlots.add(slot);
+    const memory = await findMemory(model, slot);
+    if (memory) await model.phone.services.curation.hideMemory(memory);
+  },
+  undo: (model) => unhideAsset(model, model.listHiddenIds().at(-1)),
+  unhide: (model, index) => unhideAsset(model, model.listHiddenIds()[index]),
+  deleteOriginal: (model, slot) => deleteOriginal(model, slot, "deleted"),
+  cancelDeleteOriginal: (model, slot) => deleteOriginal(model, slot, "cancelled"),
+
+  deleteOutsideApp(model, slot) {
+    const photo = findPhoto(model, slot);
+    if (photo === undefined) return;
+    const { pictureId } = decodePicture(photo.uri);
+    model.phone.library.removePhoto(photo.libraryId);
+    const hasCopy = model.listDurableCopies().some((picture) => picture.pictureId === pictureId);
+    if (!hasCopy || model.recentlyHiddenSlots.has(slot)) model.livePictureIds.delete(pictureId);
+  },
+  crop: (model, slot) => editPhoto(model, slot, (picture) => ({ ...picture, isCropped: true })),
+  applyFilter: (model, slot) =>
+    editPhoto(model, slot, (picture) => ({
+      ...picture,
+      filterCount: (picture.filterCount ?? 0) + 1,
+    })),
+  /** Adds a different picture that derives the same asset id as the slot's deleted one. */
+  async reuseAssetId(model, slot) {
+    if (findPhoto(model, slot) !== undefined) return;
+    const pictureId = slot + SLOT_COUNT;
+    model.phone.server.applyTimedOutRequests();
+    model.phone.library.addPhoto(
+      createPhoto({ pictureId: slot }, { uri: JSON.stringify({ pictureId }) }),
+    );
+    model.livePictureIds.add(pictureId);
+    model.recordSurfacedPictures();
+  },
+
+  goOffline: ({ phone }) => phone.setOnline(false),
+  goOnline: ({ phone }) => phone.setOnline(true),
+  failWith500: (model, index) => injectFault(model, "internal_error", index),
+  loseReplies: (model, index) => injectFault(model, "lost-reply", index),
+  timeOutRequests: (model, index) => injectFault(model, "timeout", index),
+  applyTimedOutRequests: ({ phone }) => phone.server.applyTimedOutRequests(),
+  revokeTokens: ({ phone }) => phone.server.revokeTokens(),
+  expire({ phone }) {
+    for (const account of phone.server.accounts) account.isEntitled = false;
+  },
+  renew({ phone }) {
+    for (const account of phone.server.accounts) account.isEntitled = true;
+    phone.resumeApp();
+  },
+  signIn: (model, index) => runBlockingAction(model, () => model.phone.signIn(index % 2)),
+  signOut: (model) => runBlockingAction(model, () => model.phone.keep.account.signOut()),
+  resume: ({ phone }) => phone.resumeApp(),
+  wait: ({ phone }, index) => phone.clock.advanceTime(WAIT_DURATIONS_MS[index]),
+  purgeCache: ({ phone }) => phone.files.fileStorage.deletePath("cache/keep/images"),
+} satisfies Record<string, (model: KeepModel, index: number) => unknown>;
+
+type CommandName = keyof typeof COMMANDS | "kill";
+
+export interface Command {
+  name: CommandName;
+  index: number;
+  /** How far the app runs before the next command interrupts it. */
+  stepCount: number;
+}
+
+// Weighted so that most sequences reach stored copies, deletions and recoveries.
+const WEIGHTS: Partial<Record<CommandName, number>> = {
+  surface: 5,
+  hide: 5,
+  wait: 7,
+  deleteOriginal: 5,
+  undo: 2,
+  unhide: 2,
+  kill: 4,
+  goOnline: 3,
+  signIn: 3,
+  renew: 2,
+  loseReplies: 2,
+  deleteOutsideApp: 2,
+  reuseAssetId: 2,
+};
+
+export const commandArbitrary: fc.Arbitrary<Command> = fc.record({
+  name: fc.oneof(
+    ...([...Object.keys(COMMANDS), "kill"] as CommandName[]).map((name) => ({
+      arbitrary: fc.constant(name),
+      weight: WEIGHTS[name] ?? 1,
+    })),
+  ),
+  index: fc.nat(SLOT_COUNT - 1),
+  stepCount: fc.oneof(fc.constant(Infinity), fc.noBias(fc.nat(50)), fc.noBias(fc.nat(250))),
+});
+
+/** Starts the command without awaiting it, so that later commands overlap with its work. */
+export async function runCommand(model: KeepModel, { name, index, stepCount }: Command) {
+  if (name === "kill") await model.launchApp();
+  else Promise.resolve(COMMANDS[name](model, index)).catch((error) => model.reportError(error));
+  await model.phone.process.runSteps(stepCount);
+  if (stepCount === Infinity) model.settledHiddenIds = model.listHiddenIds();
+  model.checkSafety();
+}
