@@ -2,6 +2,7 @@ import cors from "@fastify/cors";
 import { mapValues } from "es-toolkit";
 
 import { createApp, registerRoutes } from "../../server/src/app";
+import { DEFAULT_STORAGE_DIRECTORY } from "../../server/src/config";
 import { openPostgresDatabase } from "../../server/src/db/postgresDatabase";
 import type { Dependencies } from "../../server/src/dependencies";
 import type { Limits } from "../../server/src/limits";
@@ -52,7 +53,7 @@ export async function startDevKeepServer({
   port = 0,
   host = "127.0.0.1",
   databaseUrl,
-  storageDirectory = ".cache/keep-images",
+  storageDirectory = DEFAULT_STORAGE_DIRECTORY,
   overrides,
 }: DevKeepServerOptions = {}): Promise<DevKeepServer> {
   const app = createApp({ logLevel: "silent", trustedProxies: [] });

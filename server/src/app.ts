@@ -1,4 +1,3 @@
-import helmet from "@fastify/helmet";
 import swagger from "@fastify/swagger";
 import type { FastifyInstance, LogLevel } from "fastify";
 import fastify, { LogController } from "fastify";
@@ -27,6 +26,7 @@ import { createRateLimits } from "./http/rateLimits";
 
 const MAX_JSON_BODY_BYTES = 32 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
+const SOCKET_IDLE_TIMEOUT_MS = 120_000;
 
 export interface HttpOptions {
   logLevel: LogLevel;
@@ -42,6 +42,7 @@ export function createApp({ logLevel, trustedProxies }: HttpOptions): FastifyIns
     trustProxy: trustedProxies,
     bodyLimit: MAX_JSON_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
     // The default of 100 is below the length of a valid asset id.
     routerOptions: { maxParamLength: 1024 },
     frameworkErrors: sendError,
@@ -55,7 +56,7 @@ export function createApp({ logLevel, trustedProxies }: HttpOptions): FastifyIns
     throw new ApiError("route_not_found", "No route matches this method and path.");
   });
   app.addHook("onRequest", async (_request, reply) => {
-    reply.header("cache-control", "no-store");
+    reply.headers({ "cache-control": "no-store", "x-content-type-options": "nosniff" });
   });
   app.addHook("onResponse", logResponse);
   // A connection that was busy when shutdown began would otherwise stay open as keep-alive.
@@ -63,6 +64,12 @@ export function createApp({ logLevel, trustedProxies }: HttpOptions): FastifyIns
     if (!app.server.listening) app.server.closeIdleConnections();
   });
   return app;
+}
+
+/** HTTP clients add a Content-Type to empty bodies, which must not make a logout or deletion fail. */
+function disableBodyParsing(scope: FastifyInstance): void {
+  scope.removeAllContentTypeParsers();
+  scope.addContentTypeParser("*", (_request, _payload, done) => done(null));
 }
 
 export async function registerRoutes(
@@ -75,17 +82,6 @@ export async function registerRoutes(
   const accounts = new AccountService(context);
   const entitlements = new EntitlementService(context);
 
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: "'none'",
-        styleSrc: "'unsafe-inline'",
-        formAction: "'self'",
-        frameAncestors: "'none'",
-      },
-    },
-  });
   await app.register(swagger, {
     openapi: {
       openapi: "3.1.0",
@@ -102,8 +98,11 @@ export async function registerRoutes(
   await registerPasswordResetRoutes(app, new PasswordResetService(context));
   await app.register(async (scope) => {
     requireSession(scope, accounts);
-    registerSessionRoutes(scope, accounts);
     registerEntitlementRoutes(scope, entitlements);
-    await registerCopyRoutes(scope, new CopyService(context), entitlements);
+    await scope.register(async (nonJsonScope) => {
+      disableBodyParsing(nonJsonScope);
+      registerSessionRoutes(nonJsonScope, accounts);
+      await registerCopyRoutes(nonJsonScope, new CopyService(context), entitlements);
+    });
   });
 }

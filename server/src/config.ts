@@ -1,6 +1,8 @@
 import { pickBy } from "es-toolkit";
 import { z } from "zod";
 
+export const DEFAULT_STORAGE_DIRECTORY = "server/data";
+
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const listSchema = z.string().transform((text) => text.split(",").map((item) => item.trim()));
 
@@ -12,7 +14,7 @@ const coreSchema = z.object({
   TRUSTED_PROXIES: listSchema
     .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])))
     .default([]),
-  STORAGE_DIRECTORY: z.string().default("server/data"),
+  STORAGE_DIRECTORY: z.string().default(DEFAULT_STORAGE_DIRECTORY),
   // Apple's Xcode and LocalTesting environments are omitted: they skip signature verification.
   STORE_ENVIRONMENT: z.enum(["production", "sandbox"]).default("production"),
 });

@@ -11,6 +11,8 @@ import { scheduleMaintenance } from "./maintenance";
 import type { BlobStore } from "./storage/blobStore";
 import { openDirectoryBlobStore } from "./storage/directoryBlobStore";
 
+const STORAGE_SAMPLE_SIZE = 20;
+
 async function openBlobStore({ s3, STORAGE_DIRECTORY }: Config): Promise<BlobStore> {
   if (s3 === null) return openDirectoryBlobStore(STORAGE_DIRECTORY);
   // The S3 library is large, so it is imported only if it is used.
@@ -32,6 +34,18 @@ function createMailSettings({ mail }: Config): MailSettings | null {
   };
 }
 
+/** Detects an unmounted volume, a wrong bucket, or a second instance with its own directory. */
+async function requireMatchingStorage({ blobStore, database }: Dependencies): Promise<void> {
+  const blobKeys = await database.copies.sampleBlobKeys(STORAGE_SAMPLE_SIZE);
+  const blobs = await Promise.all(blobKeys.map((blobKey) => blobStore.openBlob(blobKey)));
+  for (const blob of blobs) blob?.stream.destroy();
+  if (blobs.length > 0 && blobs.every((blob) => blob === undefined)) {
+    throw new Error(
+      "The storage does not hold this database's images. Check STORAGE_DIRECTORY or S3_BUCKET.",
+    );
+  }
+}
+
 /** Starts the production server. Closing the result drains its requests and closes the database. */
 export async function startServer(config: Config): Promise<FastifyInstance> {
   const app = createApp({ logLevel: config.LOG_LEVEL, trustedProxies: config.TRUSTED_PROXIES });
@@ -48,6 +62,7 @@ export async function startServer(config: Config): Promise<FastifyInstance> {
     getTime: Date.now,
   };
   app.addHook("onClose", () => dependencies.database.close());
+  await requireMatchingStorage(dependencies);
   scheduleMaintenance(app, dependencies);
   await registerRoutes(app, dependencies);
   await app.listen({ host: config.HOST, port: config.PORT });

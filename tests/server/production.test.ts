@@ -30,6 +30,17 @@ describe("startup", () => {
     ).rejects.toThrow(/Exit code 1.*DATABASE_URL/s);
   });
 
+  test("fails if the storage does not hold the database's images", async () => {
+    const { client } = await production.startWithSubscriber();
+    await client.uploadCopy("a", await createJpeg());
+
+    const startup = production.startWithSubscriber({
+      STORAGE_DIRECTORY: `${production.storage.directory}.empty`,
+    });
+
+    await expect(startup).rejects.toThrow(/Exit code 1.*Check STORAGE_DIRECTORY/s);
+  });
+
   test("names missing mail settings, and their route refuses", async () => {
     const { server, client, account } = await production.startWithSubscriber();
 

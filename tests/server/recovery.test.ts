@@ -34,24 +34,24 @@ describe("a failing disk", () => {
     expect((await client.get("/health")).status).toBe(200);
   });
 
-  test.each(["isFile", "isDirectory"])(
-    "fails a write if fsync fails where %s is true",
-    async (predicateName) => {
-      const blobStore = await openDirectoryBlobStore(production.storage.directory);
-      const handle = await open(production.storage.directory);
-      await handle.close();
-      const spy = vi
-        .spyOn(Object.getPrototypeOf(handle), "sync")
-        .mockImplementation(async function (this: any) {
-          if ((await this.stat())[predicateName]()) throw new Error("EIO");
-        });
-      onTestFinished(() => spy.mockRestore());
+  test.each([
+    ["file", "isFile"],
+    ["directory", "isDirectory"],
+  ])("fails a write if fsync of the %s fails", async (_name, predicateName) => {
+    const blobStore = await openDirectoryBlobStore(production.storage.directory);
+    const handle = await open(production.storage.directory);
+    await handle.close();
+    const spy = vi.spyOn(Object.getPrototypeOf(handle), "sync").mockImplementation(async function (
+      this: any,
+    ) {
+      if ((await this.stat())[predicateName]()) throw new Error("EIO");
+    });
+    onTestFinished(() => spy.mockRestore());
 
-      const write = blobStore.writeBlob(generateBlobKey(), Buffer.from("bytes"));
+    const write = blobStore.writeBlob(generateBlobKey(), Buffer.from("bytes"));
 
-      await expect(write).rejects.toMatchObject({ code: "storage_unavailable" });
-    },
-  );
+    await expect(write).rejects.toMatchObject({ code: "storage_unavailable" });
+  });
 });
 
 describe("a lost database", () => {

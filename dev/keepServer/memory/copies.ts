@@ -41,6 +41,12 @@ export function createMemoryCopyRepository({
       return sortBy(records, ["assetId"]).slice(0, limit);
     },
 
+    sampleBlobKeys: async (limit) =>
+      [...copies.keys()]
+        .flatMap(listRecords)
+        .slice(0, limit)
+        .map(({ blobKey }) => blobKey),
+
     getUsage: async (userId) => getUsage(userId),
 
     async commitCopy(userId, copy, quota) {

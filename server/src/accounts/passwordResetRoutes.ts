@@ -1,4 +1,5 @@
 import formBody from "@fastify/formbody";
+import helmet from "@fastify/helmet";
 import type { FastifyError, FastifyReply } from "fastify";
 import { z } from "zod";
 
@@ -23,6 +24,17 @@ async function registerResetPage(
   passwordReset: PasswordResetService,
 ): Promise<void> {
   await scope.register(formBody);
+  await scope.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: "'none'",
+        styleSrc: "'unsafe-inline'",
+        formAction: "'self'",
+        frameAncestors: "'none'",
+      },
+    },
+  });
 
   scope.setErrorHandler((error: FastifyError, _request, reply) => {
     const { code } = prepareErrorReply(error, reply);

@@ -27,6 +27,8 @@ export interface CopyRepository {
   findImage(userId: string, assetId: string): Promise<StoredImage | undefined>;
   /** Returns the copies whose asset id is after `cursor`, in ascending byte order. */
   listCopies(userId: string, cursor: string, limit: number): Promise<CopyRecord[]>;
+  /** Returns the blob keys of up to `limit` copies, from any accounts. */
+  sampleBlobKeys(limit: number): Promise<string[]>;
   getUsage(userId: string): Promise<Usage>;
   /** Atomically consumes the key's reservation, checks the quota, and inserts or replaces the copy. */
   commitCopy(userId: string, copy: CopyRecord, quota: Quota): Promise<CommitResult>;

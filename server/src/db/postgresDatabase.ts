@@ -25,9 +25,9 @@ export async function openPostgresDatabase(
   });
 
   return {
-    accounts: createAccountRepository(db),
-    purchases: createPurchaseRepository(db),
-    copies: createCopyRepository(db),
+    accounts: createAccountRepository(db, pool),
+    purchases: createPurchaseRepository(db, pool),
+    copies: createCopyRepository(db, pool),
     orphans: createOrphanRepository(db),
     crashes: createCrashRepository(db),
     createRateLimiter: (options) =>

@@ -94,6 +94,19 @@ export function describeAccounts(fixture: Fixture) {
       expect((await fixture.createClient(otherSession.token).get("/copies")).status).toBe(200);
     });
 
+    test.each(["application/json", "application/x-www-form-urlencoded"])(
+      "logout accepts an empty body of type %s",
+      async (contentType) => {
+        const { client } = await fixture.createAccount();
+
+        const response = await client.request("POST", "/auth/logout", {
+          headers: { "content-type": contentType },
+        });
+
+        expect(response.status).toBe(204);
+      },
+    );
+
     test("an idle session expires", async () => {
       const { client } = await fixture.createAccount();
 

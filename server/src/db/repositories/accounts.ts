@@ -1,23 +1,13 @@
-import type { AccountRepository, TokenRecord } from "../../accounts/accountRepository";
+import type { Pool } from "pg";
+
+import type { AccountRepository } from "../../accounts/accountRepository";
+import { selectSession } from "../preparedQueries";
 import type { Connection } from "../schema";
 import { lockUser } from "./lockUser";
 
 const USER_COLUMNS = ["id", "email", "passwordHash"] as const;
 
-export function createAccountRepository(db: Connection): AccountRepository {
-  function findToken(
-    table: "sessions" | "resetTokens",
-    tokenHash: string,
-    now: Date,
-  ): Promise<TokenRecord | undefined> {
-    return db
-      .selectFrom(table)
-      .selectAll()
-      .where("tokenHash", "=", tokenHash)
-      .where("expiresAt", ">", now)
-      .executeTakeFirst();
-  }
-
+export function createAccountRepository(db: Connection, pool: Pool): AccountRepository {
   return {
     async insertUser(user) {
       const result = await db
@@ -60,7 +50,7 @@ export function createAccountRepository(db: Connection): AccountRepository {
         return true;
       }),
 
-    findSession: (tokenHash, now) => findToken("sessions", tokenHash, now),
+    findSession: (tokenHash, now) => selectSession(pool, tokenHash, now),
 
     async extendSession(tokenHash, expiresAt) {
       await db
@@ -78,7 +68,13 @@ export function createAccountRepository(db: Connection): AccountRepository {
       await db.insertInto("resetTokens").values(resetToken).execute();
     },
 
-    findResetToken: (tokenHash, now) => findToken("resetTokens", tokenHash, now),
+    findResetToken: (tokenHash, now) =>
+      db
+        .selectFrom("resetTokens")
+        .selectAll()
+        .where("tokenHash", "=", tokenHash)
+        .where("expiresAt", ">", now)
+        .executeTakeFirst(),
 
     resetPassword: ({ tokenHash, userId }, passwordHash) =>
       db.transaction().execute(async (transaction) => {

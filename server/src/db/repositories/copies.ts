@@ -1,4 +1,5 @@
 import type { Transaction } from "kysely";
+import type { Pool } from "pg";
 
 import type {
   CommitResult,
@@ -8,23 +9,11 @@ import type {
 } from "../../copies/copyRepository";
 import { computeNextUsage, isWithinQuota } from "../../copies/quota";
 import type { Quota } from "../../limits";
+import { selectImage } from "../preparedQueries";
 import type { Connection, Schema } from "../schema";
 import { lockUser } from "./lockUser";
 
 const IMAGE_COLUMNS = ["blobKey", "byteCount", "sha256"] as const;
-
-function findImage(
-  db: Connection,
-  userId: string,
-  assetId: string,
-): Promise<StoredImage | undefined> {
-  return db
-    .selectFrom("copies")
-    .select(IMAGE_COLUMNS)
-    .where("userId", "=", userId)
-    .where("assetId", "=", assetId)
-    .executeTakeFirst();
-}
 
 async function consumeReservation(db: Connection, blobKey: string): Promise<boolean> {
   const { numDeletedRows } = await db
@@ -58,7 +47,12 @@ async function commitCopy(
 
   const usage = await lockUser(transaction, userId);
   if (usage === undefined) return rejectCopy("account-deleted");
-  const replacedImage = await findImage(transaction, userId, copy.assetId);
+  const replacedImage = await transaction
+    .selectFrom("copies")
+    .select(IMAGE_COLUMNS)
+    .where("userId", "=", userId)
+    .where("assetId", "=", copy.assetId)
+    .executeTakeFirst();
   const nextUsage = computeNextUsage(usage, copy, replacedImage);
   if (!isWithinQuota(nextUsage, quota)) return rejectCopy("quota-exceeded");
   const isReserved = await consumeReservation(transaction, copy.blobKey);
@@ -95,9 +89,9 @@ async function deleteCopy(
   return recordOrphan(transaction, image);
 }
 
-export function createCopyRepository(db: Connection): CopyRepository {
+export function createCopyRepository(db: Connection, pool: Pool): CopyRepository {
   return {
-    findImage: (userId, assetId) => findImage(db, userId, assetId),
+    findImage: (userId, assetId) => selectImage(pool, userId, assetId),
 
     listCopies: (userId, cursor, limit) =>
       db
@@ -108,6 +102,11 @@ export function createCopyRepository(db: Connection): CopyRepository {
         .orderBy("assetId")
         .limit(limit)
         .execute(),
+
+    async sampleBlobKeys(limit) {
+      const rows = await db.selectFrom("copies").select("blobKey").limit(limit).execute();
+      return rows.map(({ blobKey }) => blobKey);
+    },
 
     async getUsage(userId) {
       const usage = await db

@@ -1,18 +1,11 @@
+import type { Pool } from "pg";
+
 import type { Store } from "../../../../api/entitlement";
 import type { Purchase, PurchaseRepository } from "../../entitlements/purchaseRepository";
+import { selectPurchases } from "../preparedQueries";
 import type { Connection } from "../schema";
 
-const PURCHASE_COLUMNS = [
-  "store",
-  "purchaseId",
-  "productId",
-  "expiresAt",
-  "isInGoodStanding",
-  "replacedPurchaseId",
-  "refreshAt",
-] as const;
-
-export function createPurchaseRepository(db: Connection): PurchaseRepository {
+export function createPurchaseRepository(db: Connection, pool: Pool): PurchaseRepository {
   async function updateColumns(
     store: Store,
     purchaseId: string,
@@ -27,22 +20,7 @@ export function createPurchaseRepository(db: Connection): PurchaseRepository {
   }
 
   return {
-    listPurchases: (userId) =>
-      db
-        .selectFrom("purchases")
-        .select(PURCHASE_COLUMNS)
-        .where("userId", "=", userId)
-        .where(({ exists, not, selectFrom }) =>
-          not(
-            exists(
-              selectFrom("purchases as successor")
-                .select("successor.purchaseId")
-                .whereRef("successor.store", "=", "purchases.store")
-                .whereRef("successor.replacedPurchaseId", "=", "purchases.purchaseId"),
-            ),
-          ),
-        )
-        .execute(),
+    listPurchases: (userId) => selectPurchases(pool, userId),
 
     async findOwnerId(store, purchaseId) {
       const row = await db
