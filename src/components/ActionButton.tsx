@@ -56,7 +56,7 @@ export function ActionButton({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  action: { flex: 1, maxWidth: 96, alignItems: "center", gap: 8 },
+  action: { flex: 1, maxWidth: 96, alignItems: "center", gap: 8, paddingHorizontal: 3 },
   circle: {
     ...getPillStyle(colors),
     width: 56,

@@ -6,7 +6,14 @@ import { EaseView } from "react-native-ease";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useMotionTransition } from "../hooks/useReducedMotion";
-import { DURATIONS_MS, FIXED_COLORS, GUTTER, MIN_TARGET_SIZE, RADII } from "../styles/theme";
+import {
+  DURATIONS_MS,
+  FIXED_COLORS,
+  GUTTER,
+  MAX_CONTROL_FONT_SCALE,
+  MIN_TARGET_SIZE,
+  RADII,
+} from "../styles/theme";
 import { AppText } from "./AppText";
 import { dismissToast, getToast, subscribeToToast } from "./toastStore";
 import { Touchable } from "./Touchable";
@@ -38,7 +45,12 @@ export function ToastHost({ bottomOffset = GUTTER }: ToastHostProps): ReactNode 
         transition={transition}
         style={styles.toast}
       >
-        <AppText variant="toast" role="status" style={[styles.text, styles.message]}>
+        <AppText
+          variant="toast"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          role="status"
+          style={[styles.text, styles.message]}
+        >
           {message}
         </AppText>
         {action !== undefined && (
@@ -50,7 +62,11 @@ export function ToastHost({ bottomOffset = GUTTER }: ToastHostProps): ReactNode 
               action.onPress();
             }}
           >
-            <AppText variant="toast" style={[styles.text, styles.actionText]}>
+            <AppText
+              variant="toast"
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              style={[styles.text, styles.actionText]}
+            >
               {action.label}
             </AppText>
           </Touchable>

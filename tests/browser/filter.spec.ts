@@ -44,6 +44,24 @@ test("acceptance check 3: a burst of 8 frames shows one frame", async ({ page, p
   await expect(getPrints(page)).toHaveCount(1);
 });
 
+test("acceptance check 4: a receipt with docScore 0.75 shows under Relaxed and not under Balanced", async ({
+  page,
+  phone,
+}) => {
+  await phone.launch({ photos: [SCENE, createReceipt()] });
+  await expect(getButton(page, "1 left out")).toBeVisible();
+  await page.evaluate(async () => {
+    const connection = await window.simulatedPhone.ports.openSqlConnection();
+    await connection.runStatement(
+      "UPDATE assets SET doc_score = 0.75, screen_score = 0 WHERE file_name = 'receipt.jpg'",
+    );
+  });
+  await selectStrictness(page, "Relaxed");
+  await expectYears(page, [2023, 2021]);
+  await selectStrictness(page, "Balanced");
+  await expectYears(page, [2023]);
+});
+
 test("acceptance check 5: the photo with a face comes first in its year", async ({
   page,
   phone,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../components/AppText";
 import { CopyStatusNote } from "../../keep/CopyStatusNote";
+import { MAX_CONTROL_FONT_SCALE } from "../../styles/theme";
 import type { CalendarDate } from "../../time/calendarDate";
 import { getYear } from "../../time/calendarDate";
 import { getCaptureDate } from "../../time/captureTime";
@@ -21,24 +22,45 @@ interface MemoryCaptionProps {
   asset: Asset;
 }
 
+/** The font scale is capped so that the photo and the actions always fit on the screen. */
 export function MemoryCaption({ date, asset }: MemoryCaptionProps): ReactNode {
   const { dateText, timeText, placeName } = useMemoryDescription(asset);
   const yearsAgoText = formatYearsAgo(getYear(date) - getYear(getCaptureDate(asset)));
   return (
     <View style={styles.caption}>
-      <AppText variant="title" role="heading" isCentered>
+      <AppText
+        variant="title"
+        role="heading"
+        isCentered
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
         {yearsAgoText}
       </AppText>
-      <AppText variant="monoDetail" color="supportingText" isCentered>
+      <AppText
+        variant="monoDetail"
+        color="supportingText"
+        isCentered
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
         {compact([dateText, timeText]).join(" · ")}
       </AppText>
       {placeName !== null && (
-        <AppText variant="small" color="supportingText" isCentered>
+        <AppText
+          variant="small"
+          color="supportingText"
+          isCentered
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        >
           {placeName}
         </AppText>
       )}
       {asset.timePrecision !== "exact" && (
-        <AppText variant="label" color="supportingText" isCentered>
+        <AppText
+          variant="label"
+          color="supportingText"
+          isCentered
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        >
           {PRECISION_NOTES[asset.timePrecision]}
         </AppText>
       )}

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -86,22 +86,20 @@ export function MemoryViewer({ date, memories, initialAssetId }: MemoryViewerPro
         style={[styles.footer, controlsStyle]}
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       >
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.footerContent}>
-          <MemoryCaption date={date} asset={memory.asset} />
-          {/* The key closes an open confirmation if the displayed memory changes under it. */}
-          <View key={memory.asset.id} style={styles.actions}>
-            <ShareActions asset={memory.asset} />
-            <ActionButton
-              icon="eye-slash"
-              label="Hide forever"
-              onPress={() => {
-                selectIndex(index);
-                hideMemory(memory);
-              }}
-            />
-            <DeleteOriginalAction asset={memory.asset} />
-          </View>
-        </ScrollView>
+        <MemoryCaption date={date} asset={memory.asset} />
+        {/* The key closes an open confirmation if the displayed memory changes under it. */}
+        <View key={memory.asset.id} style={styles.actions}>
+          <ShareActions asset={memory.asset} />
+          <ActionButton
+            icon="eye-slash"
+            label="Hide forever"
+            onPress={() => {
+              selectIndex(index);
+              hideMemory(memory);
+            }}
+          />
+          <DeleteOriginalAction asset={memory.asset} />
+        </View>
       </Animated.View>
       <ToastHost bottomOffset={footerHeight + 8} />
     </View>
@@ -112,7 +110,6 @@ const useStyles = createThemedStyles((colors) => ({
   viewer: { flex: 1, overflow: "hidden" },
   backdrop: { backgroundColor: colors.page },
   header: { zIndex: 2 },
-  footer: { maxHeight: "50%" },
-  footerContent: { gap: 20, paddingHorizontal: 12, paddingBottom: GUTTER },
+  footer: { gap: 20, paddingHorizontal: 12, paddingBottom: GUTTER },
   actions: { flexDirection: "row", justifyContent: "center" },
 }));

@@ -40,7 +40,7 @@ export function TodayScreen(): ReactNode {
         topInset={insets.top + headerHeight}
         bottomInset={insets.bottom + CORNER_CONTROL_CLEARANCE}
       />
-      <EdgeFade edge="top" color={colors.page} height={insets.top + 24} />
+      <EdgeFade edge="top" color={colors.page} height={insets.top + headerHeight} />
       <View style={[styles.corners, { bottom: insets.bottom + GUTTER }]}>
         <KeepButton />
         <RoundButton

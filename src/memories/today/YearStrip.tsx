@@ -31,8 +31,13 @@ export function YearStrip({ date, group, onLongPress }: YearStripProps): ReactNo
   return (
     <View role="group" aria-label={`Memories from ${group.year}`} style={styles.group}>
       <AppText variant="title" role="heading" style={styles.heading}>
-        {`${formatYearsAgo(getYear(date) - group.year)} `}
-        <AppText variant="monoYear" color="supportingText">{`· ${group.year}`}</AppText>
+        {formatYearsAgo(getYear(date) - group.year)}
+        <AppText variant="lead" color="supportingText">
+          {" ·\u00A0"}
+        </AppText>
+        <AppText variant="monoYear" color="supportingText">
+          {group.year}
+        </AppText>
       </AppText>
       <View style={{ height: stripHeight }}>
         <FlashList
