@@ -12,7 +12,8 @@ const WHITE = { r: 1, g: 1, b: 1 };
 /** nitro-image reads no content:// URI, decodes at full size and ignores orientation on Android. */
 async function writeUprightPreview(uri: string, maxLongEdge: number): Promise<File> {
   const source = await Image.loadAsync({ uri }, { maxWidth: maxLongEdge, maxHeight: maxLongEdge });
-  const context = ImageManipulator.manipulate(source);
+  // The manipulator rejects an animated image, but decodes its first frame from the URI.
+  const context = ImageManipulator.manipulate(source.isAnimated ? uri : source);
   const nativeObjects: { release(): void }[] = [source, context];
   try {
     const rendered = await context.renderAsync();

@@ -44,3 +44,18 @@ export function listLabelledPhotos(directory: string): LabelledPhoto[] {
   }
   return photos;
 }
+
+/** Runs `command` on the directory in the first command-line argument, and reports a failure. */
+export async function runWithLabelledPhotos(
+  command: (photos: LabelledPhoto[]) => Promise<void>,
+): Promise<void> {
+  try {
+    const directory = process.argv[2];
+    if (directory === undefined)
+      throw new Error("Expected a labelled directory as the first argument");
+    await command(listLabelledPhotos(directory));
+  } catch (error) {
+    console.error(error instanceof Error ? error.message : error);
+    process.exitCode = 1;
+  }
+}

@@ -1,21 +1,6 @@
-import { readFile } from "node:fs/promises";
-
-import decodeHeic from "heic-decode";
-import type { Sharp } from "sharp";
-import sharp from "sharp";
-
 import type { PixelDecoder, PixelImage } from "../../src/ports/pixelDecoder";
-
-async function openImage(bytes: Uint8Array): Promise<Sharp> {
-  // Phones display files with recoverable defects, which sharp rejects by default.
-  const image = sharp(bytes, { autoOrient: true, failOn: "error" });
-  const { compression } = await image.metadata();
-  if (compression !== "hevc") return image;
-
-  // The prebuilt sharp has no HEVC decoder.
-  const { data, width, height } = await decodeHeic({ buffer: bytes });
-  return sharp(data, { raw: { width, height, channels: 4 } });
-}
+import { readFileUri } from "../node/imageEncoder";
+import { openImage } from "../node/openImage";
 
 export async function decodeImageBytes(
   bytes: Uint8Array,
@@ -36,8 +21,7 @@ export async function decodeImageBytes(
 export function createNodePixelDecoder(): PixelDecoder {
   return {
     async decodePixels(uri, maxLongEdge) {
-      const bytes = await readFile(uri.startsWith("file:") ? new URL(uri) : uri);
-      return decodeImageBytes(bytes, maxLongEdge);
+      return decodeImageBytes(await readFileUri(uri), maxLongEdge);
     },
   };
 }

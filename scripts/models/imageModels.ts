@@ -28,42 +28,35 @@ import { serializeGraph } from "./tfliteFile";
 const LUMA_WEIGHTS = [0.299, 0.587, 0.114];
 const CHROMA_WEIGHTS = [-0.169, -0.331, 0.5, 0.5, -0.419, -0.081];
 
-const AVERAGE_POOLED_BLOCKS = [1, 3, 6, 8, 10, 12, 13, 14, 16];
+const AVERAGE_POOLED_BLOCKS = [3, 6, 8, 10, 12, 13, 14, 15, 16];
 const MAX_POOLED_BLOCKS = [6, 10, 13];
 
 function addCanvasInput(graph: Graph): Tensor {
   return addInput(graph, "uint8", [1, CANVAS_EDGE, CANVAS_EDGE, BYTES_PER_PIXEL]);
 }
 
-/** Adds the inputs of `createResamplerInputs`, and returns an RGB square with values from -1 to 1. */
-function addResampler(graph: Graph, outputEdge: number): Tensor {
+/** Adds the inputs of `createResamplerInputs`, and returns an RGB square from `minValue` to 1. */
+function addResampler(graph: Graph, outputEdge: number, minValue: number): Tensor {
   const canvas = addCanvasInput(graph);
   const rowIndices = addInput(graph, "int32", [outputEdge * SAMPLES_PER_AXIS]);
   const columnIndices = addInput(graph, "int32", [outputEdge * SAMPLES_PER_AXIS]);
   const rows = addGather(graph, canvas, rowIndices, 1);
   const samples = addElementwise(graph, "cast", [addGather(graph, rows, columnIndices, 2)]);
-  const scale = 1 / 127.5;
+  const scale = (1 - minValue) / 255;
   return addConvolution(graph, addPooling(graph, "averagePool", samples, outputEdge), {
     weights: [
       [scale, 0, 0, 0],
       [0, scale, 0, 0],
       [0, 0, scale, 0],
     ].flat(),
-    biases: [-1, -1, -1],
-  });
-}
-
-/** Returns a grid with values from 0 to 1, and one channel for each RGB triple in `colorWeights`. */
-function addThumbnail(graph: Graph, image: Tensor, edge: number, colorWeights: number[]): Tensor {
-  return addConvolution(graph, addPooling(graph, "averagePool", image, edge), {
-    weights: colorWeights.map((weight) => weight / 2),
-    biases: new Float32Array(colorWeights.length / 3).fill(0.5),
+    biases: [minValue, minValue, minValue],
   });
 }
 
 export function buildFeatureExtractor(weights: MobileNetWeights): Uint8Array {
   const graph = createGraph();
-  const image = addResampler(graph, FEATURE_INPUT_EDGE);
+  // Unlike Keras's MobileNetV2, these weights have batch statistics for inputs from 0 to 1.
+  const image = addResampler(graph, FEATURE_INPUT_EDGE, 0);
   const lastBlock = Math.max(...AVERAGE_POOLED_BLOCKS, ...MAX_POOLED_BLOCKS);
   const activations = addMobileNet(graph, image, weights, lastBlock);
   const pooled = addChannelConcatenation(graph, [
@@ -75,14 +68,20 @@ export function buildFeatureExtractor(weights: MobileNetWeights): Uint8Array {
   return serializeGraph(graph, [
     // The square root keeps one dominant texture from outweighing all other channels.
     addElementwise(graph, "squareRoot", [pooled]),
-    addThumbnail(graph, image, LUMA_GRID_EDGE, LUMA_WEIGHTS),
-    addThumbnail(graph, image, CHROMA_GRID_EDGE, CHROMA_WEIGHTS),
+    addConvolution(graph, addPooling(graph, "averagePool", image, LUMA_GRID_EDGE), {
+      weights: LUMA_WEIGHTS,
+      biases: [0],
+    }),
+    addConvolution(graph, addPooling(graph, "averagePool", image, CHROMA_GRID_EDGE), {
+      weights: CHROMA_WEIGHTS,
+      biases: [0.5, 0.5],
+    }),
   ]);
 }
 
 export function buildFaceResampler(): Uint8Array {
   const graph = createGraph();
-  return serializeGraph(graph, [addResampler(graph, FACE_INPUT_EDGE)]);
+  return serializeGraph(graph, [addResampler(graph, FACE_INPUT_EDGE, -1)]);
 }
 
 /** Returns each cell's mean squared response to the three `taps` along each edge direction. */

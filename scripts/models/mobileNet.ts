@@ -24,7 +24,10 @@ export async function loadMobileNetWeights(): Promise<MobileNetWeights> {
     }
     const length = shape.reduce((product, dimension) => product * dimension, 1);
     const levels = new Float32Array(bytes.subarray(offset, offset + length));
-    weights[name] = { shape, values: levels.map((level) => min + level * scale) };
+    // A small variance is quantized to zero, which would amplify its channel up to 26 times.
+    const lowerBound = name.endsWith("moving_variance") ? scale / 2 : -Infinity;
+    const values = levels.map((level) => Math.max(lowerBound, min + level * scale));
+    weights[name] = { shape, values };
     offset += length;
   }
   return weights;

@@ -5,6 +5,8 @@ import type { Asset } from "./asset";
 const MAX_FRAME_GAP_MS = 15_000;
 /** The longest time from the first frame of a burst to its last. */
 const MAX_BURST_DURATION_MS = 90_000;
+/** The latest runs that accept frames. With two, one stray shot does not split a burst. */
+const OPEN_RUN_COUNT = 2;
 
 /** The first capture group of each pattern is common to all frames of one burst. */
 const BURST_NAME_PATTERNS = [
@@ -12,8 +14,8 @@ const BURST_NAME_PATTERNS = [
   /BURST(\d{14,17})/i,
   // Huawei, Xiaomi, OnePlus, LG: IMG_20190704_203001_BURST002.jpg
   /(\d{8}_?\d{6})_BURST\d{1,4}(?!\d)/i,
-  // Samsung: 20190704_203001_002.jpg. With an "IMG_" prefix, the suffix is milliseconds instead.
-  /^(\d{8}_\d{6})_\d{3}\.\w+$/,
+  // Samsung: 20190704_203001_002.jpg. With a prefix or above 100, the suffix is milliseconds.
+  /^(\d{8}_\d{6})_(?:0\d\d|100)\.\w+$/,
 ];
 
 /** Returns the burst identifier in a file name from an Android camera app, or null. */
@@ -42,6 +44,14 @@ function canExtendRun(run: readonly Asset[], asset: Asset): boolean {
   );
 }
 
+function findExtendableRun(runs: readonly Asset[][], asset: Asset): Asset[] | null {
+  const minIndex = Math.max(0, runs.length - OPEN_RUN_COUNT);
+  for (let index = runs.length - 1; index >= minIndex; index -= 1) {
+    if (canExtendRun(runs[index], asset)) return runs[index];
+  }
+  return null;
+}
+
 /**
  * Returns the groups of two or more assets that share a `burstId`, or that have none and are
  * near-identical shots seconds apart. The result does not depend on the order of `assets`.
@@ -55,8 +65,8 @@ export function findBursts(assets: readonly Asset[]): Asset[][] {
       if (frames) frames.push(asset);
       else cameraBursts.set(asset.burstId, [asset]);
     } else if (asset.timePrecision === "exact" && asset.scores !== null) {
-      const run = runs[runs.length - 1];
-      if (run && canExtendRun(run, asset)) run.push(asset);
+      const run = findExtendableRun(runs, asset);
+      if (run) run.push(asset);
       else runs.push([asset]);
     }
   }

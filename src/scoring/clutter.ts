@@ -1,8 +1,7 @@
 import { sum } from "es-toolkit";
 
 import type { Scores } from "../memories/asset";
-import type { Inference } from "../ports/inference";
-import type { ImageFeatures } from "./features";
+import type { Inference, TensorData } from "../ports/inference";
 
 export function computeSoftmax(logits: Float32Array): number[] {
   const maxLogit = Math.max(...logits);
@@ -17,7 +16,7 @@ export function computeSoftmax(logits: Float32Array): number[] {
  */
 export async function scoreClutter(
   inference: Inference,
-  { embedding }: ImageFeatures,
+  embedding: TensorData,
 ): Promise<Pick<Scores, "docScore" | "screenScore">> {
   const [logits] = await inference.runModel("clutterHead", [embedding]);
   const [memoryProbability, documentProbability, screenProbability] = computeSoftmax(logits);

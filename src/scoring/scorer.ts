@@ -26,7 +26,7 @@ interface ScorerDependencies {
 export async function scorePixels(inference: Inference, image: PixelImage): Promise<Scores> {
   const canvas = createCanvas(image);
   const features = await extractFeatures(inference, canvas);
-  const { docScore, screenScore } = await scoreClutter(inference, features);
+  const { docScore, screenScore } = await scoreClutter(inference, features.embedding);
   const faces = await detectFaces(inference, canvas);
   return {
     docScore,
