@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { getPillStyle } from "../styles/pillStyle";
 import { MAX_CONTROL_FONT_SCALE, MIN_TARGET_SIZE } from "../styles/theme";
 import { createThemedStyles } from "../styles/useTheme";
@@ -25,27 +27,31 @@ export function PillStepper({
   onStep,
 }: PillStepperProps): ReactNode {
   const styles = useStyles();
+  const [hasStepped, setHasStepped] = useState(false);
+  useAnnouncement(hasStepped ? displayValue : undefined);
+
+  function handleStep(step: -1 | 1): void {
+    setHasStepped(true);
+    onStep(step);
+  }
+
   return (
     <View style={styles.pill}>
       <Touchable
         label={`Previous ${unitName}`}
         disabled={!hasPrevious}
-        onPress={() => onStep(-1)}
+        onPress={() => handleStep(-1)}
         style={styles.step}
       >
         <Icon name="chevron-left" size={18} />
       </Touchable>
-      <AppText
-        variant="monoDetail"
-        aria-live="polite"
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-      >
+      <AppText variant="monoDetail" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
         {displayValue}
       </AppText>
       <Touchable
         label={`Next ${unitName}`}
         disabled={!hasNext}
-        onPress={() => onStep(1)}
+        onPress={() => handleStep(1)}
         style={styles.step}
       >
         <Icon name="chevron-right" size={18} />

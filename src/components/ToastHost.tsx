@@ -1,10 +1,11 @@
 import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
-import { useEffect, useSyncExternalStore } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { useSyncExternalStore } from "react";
+import { StyleSheet, View } from "react-native";
 import { EaseView } from "react-native-ease";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { useMotionTransition } from "../hooks/useReducedMotion";
 import {
   DURATIONS_MS,
@@ -30,9 +31,7 @@ export function ToastHost({ bottomOffset = GUTTER }: ToastHostProps): ReactNode 
   const insets = useSafeAreaInsets();
   const transition = useMotionTransition({ type: "timing", duration: DURATIONS_MS.toast });
 
-  useEffect(() => {
-    if (toast !== null && isFocused) AccessibilityInfo.announceForAccessibility(toast.message);
-  }, [toast, isFocused]);
+  useAnnouncement(isFocused ? toast?.message : undefined);
 
   if (toast === null || !isFocused) return null;
   const { message, action } = toast;

@@ -46,6 +46,8 @@ export function AssetImage({ asset }: { asset: AssetLocation }): ReactNode {
       source={{ uri }}
       recyclingKey={asset.id}
       contentFit="cover"
+      // Otherwise iOS decodes an imported original at its full size.
+      enforceEarlyResizing={asset.source.kind === "import"}
       // The source is already a local file; a disk cache would only leave copies of private photos.
       cachePolicy="memory"
       transition={isMotionReduced ? 0 : DURATIONS_MS.control}

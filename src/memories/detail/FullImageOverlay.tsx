@@ -27,6 +27,7 @@ export function FullImageOverlay({ asset }: { asset: AssetLocation }): ReactNode
       source={{ uri }}
       contentFit="cover"
       cachePolicy="none"
+      enforceEarlyResizing
       accessibilityLabel=""
       accessibilityIgnoresInvertColors
       style={styles.image}

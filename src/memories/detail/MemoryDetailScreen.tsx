@@ -9,6 +9,7 @@ import { useGoBack } from "../../hooks/useGoBack";
 import { isCalendarDate } from "../../time/calendarDate";
 import { listMemories } from "../rules/selectDay";
 import { useDay } from "../useDay";
+import { useSurfacedMemories } from "../useSurfacedMemories";
 import { MemoryViewer } from "./MemoryViewer";
 
 export function MemoryDetailScreen(): ReactNode {
@@ -20,6 +21,7 @@ export function MemoryDetailScreen(): ReactNode {
     parameters.date !== undefined && isCalendarDate(parameters.date) ? parameters.date : openedOn;
   const { data: day, isError, refetch } = useDay(date);
   const memories = day === undefined ? [] : listMemories(day);
+  useSurfacedMemories(date);
 
   const goBack = useGoBack();
   const isFocused = useIsFocused();

@@ -10,12 +10,12 @@ import { useServices } from "../../hooks/useServices";
 import { useThemeColors } from "../../styles/useTheme";
 import type { CalendarDate } from "../../time/calendarDate";
 import type { Memory } from "../rules/selectMemories";
-import { useDay } from "../useDay";
+import { useDay, useScannedDay } from "../useDay";
+import { useSurfacedMemories } from "../useSurfacedMemories";
 import { DayFooter } from "./DayFooter";
 import { DayNotices } from "./DayNotices";
 import { EmptyDay } from "./EmptyDay";
 import { MemoryMenu } from "./MemoryMenu";
-import { useSurfacedMemories } from "./useSurfacedMemories";
 import { YearStrip } from "./YearStrip";
 
 const EMPTY_STATE_HEIGHT_RATIO = 0.85;
@@ -32,14 +32,12 @@ export function DayList({ date, topInset, bottomInset }: DayListProps): ReactNod
   const { scanScheduler } = useServices();
   const scanResult = useAppSelector((state) => state.library.dayScanResults[date]);
   const dayQuery = useDay(date);
-  const day = dayQuery.data;
-  const groups = day?.groups ?? [];
+  const scannedDay = useScannedDay(date);
+  const groups = dayQuery.data?.groups ?? [];
   const [menuMemory, setMenuMemory] = useState<Memory | null>(null);
 
   const hasFailed = dayQuery.isError || scanResult === "failed";
-  const hasPendingPhotos = day?.exclusions.some(({ reason }) => reason === "pending");
-  const completeDay = scanResult === "complete" && !hasPendingPhotos ? day : undefined;
-  useSurfacedMemories(completeDay);
+  useSurfacedMemories(date);
 
   const { mutate: refreshDay, isPending: isRefreshing } = useMutation({
     mutationFn: async () => {
@@ -51,7 +49,7 @@ export function DayList({ date, topInset, bottomInset }: DayListProps): ReactNod
   function renderEmptyState(): ReactNode {
     if (hasFailed)
       return <ErrorView title="Couldn’t read your photos" onRetry={() => refreshDay()} />;
-    if (completeDay === undefined) return <LoadingView label="Looking through this day" />;
+    if (scannedDay === undefined) return <LoadingView label="Looking through this day" />;
     return <EmptyDay date={date} />;
   }
 
@@ -89,7 +87,7 @@ export function DayList({ date, topInset, bottomInset }: DayListProps): ReactNod
         }
         ListFooterComponent={
           <View style={{ paddingBottom: bottomInset }}>
-            {completeDay !== undefined && <DayFooter day={completeDay} />}
+            {scannedDay !== undefined && <DayFooter day={scannedDay} />}
           </View>
         }
       />
