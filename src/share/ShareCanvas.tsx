@@ -43,7 +43,6 @@ export function ShareCanvas({
     width: CANVAS_SIZE.width * scale,
     height: CANVAS_SIZE.height * scale,
     paddingBottom: BOTTOM_PADDING * scale,
-    backgroundColor: colors.page,
   };
   const shadowStyle = {
     boxShadow: `0 ${SHADOW_OFFSET * scale}px ${SHADOW_BLUR * scale}px rgba(0, 0, 0, 0.18)`,
@@ -57,6 +56,7 @@ export function ShareCanvas({
 
   return (
     <View ref={ref} collapsable={false} style={[styles.canvas, canvasStyle]}>
+      <View style={[styles.background, { backgroundColor: colors.page }]} />
       <View style={shadowStyle}>
         <Print
           layout={mapValues(getCanvasPrintLayout(photo), (length) => length * scale)}
@@ -85,6 +85,8 @@ export function ShareCanvas({
 
 const styles = StyleSheet.create({
   canvas: { alignItems: "center", justifyContent: "center" },
+  // Overflows the canvas, because a capture at a fractional pixel density can round its size up.
+  background: { position: "absolute", inset: -1 },
   // The parent casts the shadow, because view-shot in a browser paints a view's own shadow over it.
   print: { boxShadow: "none" },
   wordmark: { position: "absolute", fontFamily: FONT_FAMILIES.mono },

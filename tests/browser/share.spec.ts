@@ -125,6 +125,15 @@ for (const { shape, width, height, deviceScaleFactor } of [
   });
 }
 
+test.describe("at a fractional pixel density", () => {
+  test.use({ deviceScaleFactor: 2.625, colorScheme: "dark" });
+
+  test("the background reaches the last pixel", async ({ page, phone }) => {
+    await openMemory(page, phone);
+    expect(await readBrightness(await shareFramed(page), 1079, 1919)).toBeLessThan(80);
+  });
+});
+
 test("the preview's caption is the year", async ({ page, phone }) => {
   await openMemory(page, phone);
   await getButton(page, "Share framed").click();
