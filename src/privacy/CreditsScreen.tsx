@@ -1,8 +1,19 @@
+import { useMutation } from "@tanstack/react-query";
+import { openURL } from "expo-linking";
 import type { ReactNode } from "react";
 
-import { Row, RowGroup } from "../components/Row";
+import type { RowProps } from "../components/Row";
+import { LinkRow, Row, RowGroup } from "../components/Row";
 import { Screen } from "../components/Screen";
 import { Section } from "../components/Section";
+
+/** For data whose license asks for a link to its source. */
+function SourceRow({ url, ...rowProps }: RowProps & { url: string }): ReactNode {
+  const { mutate: openSource } = useMutation({ mutationFn: () => openURL(url) });
+  return (
+    <LinkRow {...rowProps} trailingIcon="arrow-top-right-on-square" onPress={() => openSource()} />
+  );
+}
 
 export function CreditsScreen(): ReactNode {
   return (
@@ -52,7 +63,8 @@ export function CreditsScreen(): ReactNode {
       </Section>
       <Section title="Places and time zones">
         <RowGroup>
-          <Row
+          <SourceRow
+            url="https://www.geonames.org/"
             title="GeoNames"
             value="CC BY 4.0"
             description="Place names from geonames.org, with districts merged into their cities."
@@ -63,7 +75,8 @@ export function CreditsScreen(): ReactNode {
             value="ISC"
             description="Borders, from the Rapid editor’s contributors."
           />
-          <Row
+          <SourceRow
+            url="https://www.openstreetmap.org/copyright"
             title="Time zone boundaries"
             value="ODbL"
             description="Evan Siroky’s timezone-boundary-builder, through tz-lookup. © OpenStreetMap contributors."

@@ -1,12 +1,16 @@
+import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { AppText } from "../components/AppText";
-import { Row, RowGroup } from "../components/Row";
+import { LinkRow, Row, RowGroup } from "../components/Row";
 import { Screen } from "../components/Screen";
 import { Section } from "../components/Section";
+import { useServices } from "../hooks/useServices";
 
 /** docs/privacy.md names the code behind each statement. Change them together. */
 export function PrivacyScreen(): ReactNode {
+  const { system } = useServices().ports;
+  const { mutate: openSettings } = useMutation({ mutationFn: () => system.openSettings() });
   return (
     <Screen title="Privacy">
       <AppText variant="lead">
@@ -83,6 +87,14 @@ export function PrivacyScreen(): ReactNode {
           />
         </RowGroup>
       </Section>
+      <RowGroup>
+        <LinkRow
+          icon="cog-6-tooth"
+          title="Change what Perennial can access"
+          trailingIcon="arrow-top-right-on-square"
+          onPress={() => openSettings()}
+        />
+      </RowGroup>
     </Screen>
   );
 }
