@@ -4,6 +4,7 @@ import { SYNC_DELAY_MS } from "../../src/reminder/reminderService";
 import { setDayScanResult } from "../../src/scan/librarySlice";
 import { MINUTE_MS } from "../../src/time/calendarDate";
 import { startDateTracker } from "../../src/time/dateTracker";
+import { createPlainExport, toPickedFiles } from "../import/support/exportFiles";
 import { createPhotos, createReminderApp } from "./reminderApp";
 
 type ReminderApp = Awaited<ReturnType<typeof createReminderApp>>;
@@ -157,5 +158,21 @@ test("the backfill of a fresh install fills in the count of day 60", async () =>
 
   await expect
     .poll(() => app.getPendingBody("2027-03-09"), { timeout: 30_000 })
+    .toBe("Memories from 2 years");
+});
+
+test("an import updates the count", async () => {
+  const app = await createReminderApp({ photos: createPhotos("01-08", [2019]) });
+  await app.scanComingDays();
+  await app.services.reminder.enableReminder();
+  app.startServices();
+  const files = toPickedFiles(await createPlainExport(1));
+  app.ports.exportPicker.pickFiles = async () => ({ files, release: async () => {} });
+
+  await app.services.importer.pickExport("files");
+  await app.services.importer.runImport();
+
+  await expect
+    .poll(() => app.getPendingBody("2027-01-08"), { timeout: 30_000 })
     .toBe("Memories from 2 years");
 });
