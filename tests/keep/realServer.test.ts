@@ -4,7 +4,7 @@ import sharp from "sharp";
 import { afterAll, afterEach, describe, expect, onTestFinished, test } from "vitest";
 
 import { createNodePorts } from "../../dev/node/createNodePorts";
-import { createHttpClient } from "../../device/httpBackend";
+import { createHttpBackend, createHttpClient } from "../../device/httpBackend";
 import { listMemories } from "../../src/memories/rules/selectDay";
 import { createServices } from "../../src/services/createServices";
 import { drawScene } from "../support/drawImages";
@@ -241,6 +241,17 @@ describe("the HTTP client", () => {
 
   test("times out after 30 seconds", () => {
     expect(createHttpClient(server.url).defaults.timeout).toBe(30_000);
+  });
+
+  test("treats a timeout as no response", async () => {
+    const backend = createHttpBackend({
+      createClient: () => createHttpClient(server.url).create({ timeout: 1 }),
+      appendImage: async () => {},
+    });
+    server.setFaults({ delayMs: 10_000, failure: "server-error" });
+    await expect(backend.requestPasswordReset("a@example.com")).rejects.toMatchObject({
+      status: null,
+    });
   });
 
   test("reports a revoked token", async () => {

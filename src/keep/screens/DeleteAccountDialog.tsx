@@ -63,7 +63,8 @@ export function DeleteAccountDialog({
           ? describeLoss(counts, isSubscriber)
           : "First we check which memories exist only as copies."
       }
-      onCancel={onClose}
+      // A request that has been sent cannot be cancelled.
+      onCancel={deletion.isPending ? noop : onClose}
     >
       {error !== null && (
         <AppText variant="small" color="destructive" role="alert">

@@ -23,7 +23,7 @@ export function KeepOffer(): ReactNode {
         </AppText>
       </View>
       <PurchaseControls purchaseLabel="Subscribe" />
-      <Section title="How it works" footer="Your daily memories are free, with or without Keep.">
+      <Section title="How it works" footer="Your daily memories are always free.">
         <RowGroup>
           <Row
             icon="trash"
