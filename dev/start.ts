@@ -31,12 +31,9 @@ async function choosePort(portText: string | undefined): Promise<number> {
 
 function startKeepServer(databaseUrl: string | undefined): Promise<DevKeepServer> {
   if (!databaseUrl) return startDevKeepServer();
-  const storageDirectory = path.join(CACHE_DIRECTORY, "keep-images");
-  return startDevKeepServer({ databaseUrl, storageDirectory }).catch(
-    (error: NodeJS.ErrnoException) => {
-      throw new Error(`The Keep server cannot use DATABASE_URL: ${error.message || error.code}`);
-    },
-  );
+  return startDevKeepServer({ databaseUrl }).catch((error: NodeJS.ErrnoException) => {
+    throw new Error(`The Keep server cannot use DATABASE_URL: ${error.message || error.code}`);
+  });
 }
 
 /** A deleted original stays deleted exactly as long as the Keep server has its copy. */

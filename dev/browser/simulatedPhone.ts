@@ -1,4 +1,3 @@
-import { openSqlConnection } from "../../device/sqlConnection";
 import type { Ports } from "../../src/ports";
 import type { HostConfig } from "../host/hostApi";
 import { HOST_PATHS } from "../host/hostApi";
@@ -23,6 +22,7 @@ import { createRecordingWidget } from "../widget/recordingWidget";
 import { createBrowserFileStorage } from "./fileStorage";
 import { fetchJson } from "./http";
 import { createBrowserImageEncoder } from "./imageEncoder";
+import { openSqlConnectionForServer } from "./keepServerChange";
 import type { PhoneSettingsStore } from "./phoneSettings";
 import { loadPhoneSettings } from "./phoneSettings";
 import type { BrowserPhotoLibrary } from "./photoLibrary";
@@ -60,7 +60,7 @@ function createBrowserPorts(config: HostConfig, settingsStore: PhoneSettingsStor
   const network = createSwitchableNetwork(isConnected);
   const fileStorage = createBrowserFileStorage(clock);
   return {
-    openSqlConnection,
+    openSqlConnection: () => openSqlConnectionForServer(config),
     clock,
     network,
     fileStorage,

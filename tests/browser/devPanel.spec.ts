@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
 
-import { PANEL_PATH } from "../../dev/host/hostApi";
-import { FAULTS_PATH } from "../../dev/keepServer/controls";
+import { HOST_PATHS, PANEL_PATH } from "../../dev/host/hostApi";
+import { FAULTS_PATH, TEST_LOGINS } from "../../dev/keepServer/controls";
+import { signIn } from "./screens/keep";
 import { expect, test } from "./support/fixtures";
 
 const photos = [
@@ -70,6 +71,17 @@ test("a second tab takes the app over from the first", async ({ context, page, p
   await secondPage.goto(phone.getUrl(PANEL_PATH));
   await expect(getYearHeading(secondPage, 2021)).toBeVisible();
   await expect(getApp(page).getByText("open in another tab")).toBeVisible();
+});
+
+test("a change of Keep server signs the app out", async ({ page, phone }) => {
+  await phone.launch({ path: "/keep" });
+  await signIn(page, TEST_LOGINS.subscriber);
+  const config = await page.evaluate(() => window.simulatedPhone.config);
+  await page.route(phone.getUrl(HOST_PATHS.config), (route) =>
+    route.fulfill({ json: { ...config, isKeepPersistent: true } }),
+  );
+  await phone.reopen("/keep");
+  await expect(page.getByRole("button", { name: "Subscribe" })).toBeVisible();
 });
 
 test("a stored file survives a reload", async ({ page, phone }) => {

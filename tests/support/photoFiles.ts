@@ -42,7 +42,7 @@ function createExifTags({ takenAt, isScreenshot }: PhotoFileSpec) {
   };
 }
 
-function createGpsTags({ latitude, longitude }: PhotoFileSpec) {
+function createGpsTags({ latitude, longitude }: PhotoFileSpec): Record<string, string> {
   if (latitude === undefined || longitude === undefined) return {};
   return {
     GPSLatitude: formatDegrees(latitude),
