@@ -93,6 +93,7 @@ export async function getAssetsAsync(options: AssetsOptions) {
   const { createdAfter = -Infinity, createdBefore = Infinity } = options;
   if (sortBy !== "default") throw new Error(`The double does not implement sortBy "${sortBy}"`);
   requireAccess();
+  await systemLibrary.listingGate;
 
   const hasBounds = Number.isFinite(createdAfter) || Number.isFinite(createdBefore);
   const isInBounds = ({ createdAt }: SystemPhoto) =>

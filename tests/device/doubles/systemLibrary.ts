@@ -46,6 +46,8 @@ function createInitialState() {
     readRowCount: 0,
     /** Thrown by every lookup through the `Asset` class. */
     lookupError: null as Error | null,
+    /** A listing waits for this promise. */
+    listingGate: Promise.resolve(),
     savedFiles: [] as { uri: string; keepsExif: boolean }[],
     changeListeners: new Set<() => void>(),
   };
