@@ -51,6 +51,8 @@ async function rejectForeignRequest(request: FastifyRequest, reply: FastifyReply
 
 async function registerWebSource(app: FastifyInstance, webSource: WebSource): Promise<void> {
   if ("metroUrl" in webSource) {
+    // The icon library probes for its optional hot-reload plugin, and Metro would answer with HTML.
+    app.get("/__nanoicons/*", (_request, reply) => reply.code(404).send());
     await app.register(proxy, { upstream: webSource.metroUrl, websocket: true });
     return;
   }
