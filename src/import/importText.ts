@@ -106,7 +106,7 @@ export function describeProblem(problem: ImportProblem): ProblemText {
     case "damagedIndex":
       return {
         title: "A list of photos can’t be read",
-        message: `${problem.fileName} isn’t valid JSON in UTF-8. Download the export again, or fix the file if you wrote it.`,
+        message: `${problem.fileName} isn’t valid JSON in UTF-8. Download the export again. If you wrote the file, look for a comment, a stray comma or unquoted text.`,
       };
     case "indexTooLarge":
       return {

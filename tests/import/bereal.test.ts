@@ -26,6 +26,14 @@ test("a memory is dated by takenTime and not by the daily prompt", async () => {
   expect(photos).toMatchObject([{ takenAt: "2023-07-05T02:10:00+02:00", coordinates: PARIS }]);
 });
 
+test("an offset in takenTime does not override the zone of the place", async () => {
+  const { photos } = await importMemory({
+    takenTime: "2023-07-04T20:10:00-04:00",
+    location: PARIS,
+  });
+  expect(photos).toMatchObject([{ takenAt: "2023-07-05T02:10:00+02:00" }]);
+});
+
 test("the front image is an inset on the back image", async () => {
   const {
     app,

@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import { runInThisContext } from "node:vm";
 
+import { TextDecoder as ExpoTextDecoder } from "expo/src/winter/TextDecoder";
 import { afterAll, beforeAll, expect, test, vi } from "vitest";
 
 import { createZip, toPickedFiles } from "./support/exportFiles";
@@ -32,8 +33,9 @@ async function listZipEntries(file) {
 
 beforeAll(() => {
   const polyfillPath = createRequire(import.meta.url).resolve("expo/virtual/streams.js");
-  for (const name of [...UNAVAILABLE_GLOBALS, ...POLYFILLED_GLOBALS].reverse())
+  for (const name of [...UNAVAILABLE_GLOBALS, ...POLYFILLED_GLOBALS])
     vi.stubGlobal(name, undefined);
+  vi.stubGlobal("TextDecoder", ExpoTextDecoder);
   runInThisContext(readFileSync(polyfillPath, "utf8"));
   expect([undefined, NodeReadableStream]).not.toContain(ReadableStream);
 });

@@ -42,13 +42,17 @@ const VARIATIONS: Record<string, (files: Files) => Files> = {
   "a zip without an extension": (files) => ({ download: createZip(files) }),
   "a byte-order mark": (files) => zipFiles(rewriteJson(files, (text) => `\ufeff${text}`)),
   CRLF: (files) => zipFiles(rewriteJson(files, (text) => text.replaceAll("\n", "\r\n"))),
+  "numbers as text": (files) =>
+    zipFiles(rewriteJson(files, (text) => text.replace(/": (-?[\d.]+)/g, '": "$1"'))),
+  "decomposed accents in JSON": (files) =>
+    zipFiles(rewriteJson(files, (text) => text.normalize("NFD"))),
   "a wrapper directory": (files) =>
     zipFiles(renameFiles(files, (path) => `Zoë’s données (1)/export/${path}`)),
   "a wrapper directory named album": (files) =>
     zipFiles(renameFiles(files, (path) => `album/${path}`)),
   "__MACOSX entries": (files) => zipFiles(addMacEntries(files)),
   "upper-case paths": (files) => zipFiles(renameFiles(files, (path) => path.toUpperCase())),
-  "decomposed accents": (files) =>
+  "decomposed accents in media paths": (files) =>
     zipFiles(renameFiles(files, (path) => (path.endsWith(".json") ? path : path.normalize("NFD")))),
   backslashes: (files) => zipFiles(renameFiles(files, (path) => path.replaceAll("/", "\\"))),
   "one part for each file": (files) => Object.fromEntries(splitIntoParts(files)),

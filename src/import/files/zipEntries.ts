@@ -39,6 +39,13 @@ function parseDosTimeAsUtc(dosDateTime: number): number {
   );
 }
 
+async function readZipEntry(zipEntry: FileEntry): Promise<Uint8Array> {
+  const bytes = await zipEntry.getData(new Uint8ArrayWriter(), { checkCrc32: true });
+  // A read attaches the parsed local header, which would stay in memory until the import ends.
+  zipEntry.localDirectory = undefined;
+  return bytes;
+}
+
 async function readZipHeader(zipEntry: FileEntry): Promise<Uint8Array> {
   const streamReader = zipEntry.createReadable().getReader();
   const { value: firstChunk = new Uint8Array() } = await streamReader.read();
@@ -55,9 +62,18 @@ function toExportEntry(zipEntry: FileEntry, zipPath: string): ExportEntry {
     byteCount: zipEntry.uncompressedSize,
     crc32: zipEntry.crc32 ?? null,
     zipTimeMs: parseDosTimeAsUtc(Number(zipEntry.rawLastModDate)),
-    readBytes: () => zipEntry.getData(new Uint8ArrayWriter(), { checkCrc32: true }),
+    readBytes: () => readZipEntry(zipEntry),
     readHeader: () => readZipHeader(zipEntry),
   };
+}
+
+export function createZipReader(file: PickedFile): ZipReader<PickedFile> {
+  return new ZipReader(new PickedFileReader(file), {
+    useWebWorkers: false,
+    useCompressionStream: false,
+    // Names never become paths, so one name with ".." need not fail the whole zip.
+    filenameValidation: "tolerant",
+  });
 }
 
 /** Reads only the central directory. Rejects at once if it declares more than `maxEntryCount`. */
@@ -66,14 +82,8 @@ export async function listZipEntries(
   maxEntryCount: number,
   checkpoint: Checkpoint,
 ): Promise<ExportEntry[]> {
-  const zipReader = new ZipReader(new PickedFileReader(file), {
-    useWebWorkers: false,
-    useCompressionStream: false,
-    // Names never become paths, so one name with ".." need not fail the whole zip.
-    filenameValidation: "tolerant",
-  });
   let declaredCount = 0;
-  const zipEntries = zipReader.getEntriesGenerator({
+  const zipEntries = createZipReader(file).getEntriesGenerator({
     onprogress: (_listedCount, totalCount) => {
       declaredCount = totalCount;
     },

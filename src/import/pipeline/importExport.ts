@@ -80,7 +80,7 @@ export async function importExport(
       prefetchedImage = candidates[index + 1] && readCandidate(run, candidates[index + 1]);
       const outcome = isSkipped(image) ? image : await storeCandidate(run, candidate, image);
 
-      // A cancellation fails reads, so the outcome counts only if there was none.
+      // A cancellation makes reads fail, and such a failure must not count as a skipped item.
       await checkpoint();
       if (isSkipped(outcome)) {
         countSkippedItem(summary, outcome);

@@ -1,3 +1,5 @@
+import { isNotNil } from "es-toolkit";
+
 import type { ImportedItem } from "../../db/repositories/importedItems";
 import { MINUTE_MS } from "../../time/calendarDate";
 
@@ -18,43 +20,56 @@ export interface ItemRegistry {
   saveItem(item: ImportedItem): void;
 }
 
-function getWallClockMs(identity: ItemIdentity): number {
-  return identity.takenAt + identity.utcOffsetMinutes * MINUTE_MS;
-}
-
-/** One picture that an export lists at two times is two memories. */
-function canBeSameMoment(first: ItemIdentity, second: ItemIdentity): boolean {
-  return (
-    first.isIndexed !== second.isIndexed ||
-    first.takenAt === second.takenAt ||
+/** Items that share a key are one photo. One picture listed at two times is two memories. */
+function listIdentityKeys(identity: ItemIdentity): string[] {
+  const { externalId, contentHash, takenAt, utcOffsetMinutes } = identity;
+  return [
+    ...(externalId === null ? [] : [externalId]),
+    `${contentHash} instant ${takenAt}`,
     // The instant of a zoneless time changes with the phone's zone.
-    getWallClockMs(first) === getWallClockMs(second)
-  );
+    `${contentHash} wall clock ${takenAt + utcOffsetMinutes * MINUTE_MS}`,
+  ];
 }
 
 export function createItemRegistry(items: readonly ImportedItem[]): ItemRegistry {
-  const itemsByExternalId = new Map<string | null, ImportedItem>();
-  const itemsByHash = new Map<string, Map<string, ImportedItem>>();
+  const itemsByAssetId = new Map<string, ImportedItem>();
+  const assetIdsByKey = new Map<string, string>();
+  const assetIdsByHash = new Map<string, string[]>();
 
   function saveItem(item: ImportedItem): void {
-    if (item.externalId !== null) itemsByExternalId.set(item.externalId, item);
-    const itemsByAssetId = itemsByHash.get(item.contentHash) ?? new Map<string, ImportedItem>();
-    itemsByHash.set(item.contentHash, itemsByAssetId.set(item.assetId, item));
+    const { assetId, contentHash } = item;
+    if (!itemsByAssetId.has(assetId)) {
+      const assetIds = assetIdsByHash.get(contentHash);
+      if (assetIds === undefined) assetIdsByHash.set(contentHash, [assetId]);
+      else assetIds.push(assetId);
+    }
+    itemsByAssetId.set(assetId, item);
+    for (const key of listIdentityKeys(item)) assetIdsByKey.set(key, assetId);
   }
-  for (const item of items) saveItem(item);
 
+  function findByKey(key: string | null): ImportedItem | undefined {
+    const assetId = key === null ? undefined : assetIdsByKey.get(key);
+    return assetId === undefined ? undefined : itemsByAssetId.get(assetId);
+  }
+
+  /** A time that no index gave is unreliable, so the bytes alone match it to an indexed one. */
+  function findByContent({ contentHash, isIndexed }: ItemIdentity): ImportedItem | undefined {
+    const item = itemsByAssetId.get(assetIdsByHash.get(contentHash)?.[0] ?? "");
+    return item?.isIndexed === isIndexed ? undefined : item;
+  }
+
+  for (const item of items) saveItem(item);
   return {
     saveItem,
-    findByExternalId: (externalId) => itemsByExternalId.get(externalId),
+    findByExternalId: findByKey,
     findSameItem: (identity) =>
-      itemsByExternalId.get(identity.externalId) ??
-      [...(itemsByHash.get(identity.contentHash)?.values() ?? [])].find((item) =>
-        canBeSameMoment(item, identity),
-      ),
+      listIdentityKeys(identity).map(findByKey).find(isNotNil) ?? findByContent(identity),
     createAssetId({ contentHash }) {
       const baseId = `i${contentHash.slice(0, ID_HASH_LENGTH)}`;
+      let copyNumber = assetIdsByHash.get(contentHash)?.length ?? 0;
       let assetId = baseId;
-      for (let copyNumber = 2; itemsByHash.get(contentHash)?.has(assetId); copyNumber += 1) {
+      while (itemsByAssetId.has(assetId)) {
+        copyNumber += 1;
         assetId = `${baseId}-${copyNumber}`;
       }
       return assetId;

@@ -53,7 +53,13 @@ function parseMoment(json: unknown): Moment | null {
   const time = parseTimestamp(row.takenTime ?? row.takenAt ?? "");
   if (backImage === undefined || time === null || !("instantMs" in time)) return null;
   const frontPath = (row.frontImage ?? row.secondary)?.path;
-  return { backPath: backImage.path, frontPath, time, coordinates: row.location };
+  // Any offset is that of the server, not of the place.
+  return {
+    backPath: backImage.path,
+    frontPath,
+    time: { ...time, utcOffsetMinutes: null },
+    coordinates: row.location,
+  };
 }
 
 async function readTimeZone({ indexes, lookup }: ReaderInput): Promise<string | undefined> {

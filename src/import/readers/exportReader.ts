@@ -107,9 +107,14 @@ export function getList(json: unknown, key: string): unknown[] {
   return Array.isArray(value) ? value : [];
 }
 
+/** Parses a number, or a number written as a string. */
+export const numericSchema = z
+  .union([z.number(), z.string().trim().min(1).transform(Number)])
+  .pipe(z.number());
+
 /** Parses `{ latitude, longitude }`. Anything else is no place, and never an error. */
 export const coordinatesSchema = z
-  .object({ latitude: z.number(), longitude: z.number() })
+  .object({ latitude: numericSchema, longitude: numericSchema })
   .nullish()
   .catch(null)
   .transform((place) => parseCoordinates(place?.latitude, place?.longitude));

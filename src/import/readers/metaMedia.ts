@@ -13,6 +13,7 @@ import {
   createMissingItem,
   getList,
   getReferenceName,
+  numericSchema,
   optionalTextSchema,
 } from "./exportReader";
 import type { StatedTime } from "./statedTime";
@@ -40,15 +41,18 @@ interface ParsedMedia {
   coordinates: Coordinates | null;
 }
 
-const epochSeconds = z.union([z.number(), z.string()]).transform(Number).default(0).catch(0);
-const postSchema = z.object({ creation_timestamp: epochSeconds, timestamp: epochSeconds });
+const epochSecondsSchema = numericSchema.default(0).catch(0);
+const postSchema = z.object({
+  creation_timestamp: epochSecondsSchema,
+  timestamp: epochSecondsSchema,
+});
 const exifSchema = z.object({
-  taken_timestamp: epochSeconds,
+  taken_timestamp: epochSecondsSchema,
   date_time_original: optionalTextSchema,
 });
 const mediaSchema = z.object({
   uri: optionalTextSchema,
-  creation_timestamp: epochSeconds,
+  creation_timestamp: epochSecondsSchema,
   media_metadata: z.object({ photo_metadata: z.unknown() }).optional().catch(undefined),
   // Instagram's names for `uri` and `creation_timestamp` until 2020.
   path: optionalTextSchema,
@@ -57,7 +61,10 @@ const mediaSchema = z.object({
 
 /** Meta escapes each UTF-8 byte as its own character, so "é" arrives as "Ã©". */
 export function repairMetaText(text: string): string {
-  const codeUnits = text.split("").map((character) => character.charCodeAt(0));
+  const codeUnits = text
+    .normalize()
+    .split("")
+    .map((character) => character.charCodeAt(0));
   if (codeUnits.some((codeUnit) => codeUnit > 255)) return text;
   try {
     return new TextDecoder("utf-8", { fatal: true }).decode(Uint8Array.from(codeUnits));

@@ -6,7 +6,12 @@ import type { EntryLookup } from "../files/entryLookup";
 import type { ExportEntry } from "../files/exportEntry";
 import { groupByKey } from "../groupByKey";
 import type { ExportIndex, ExportItem, ExportReader } from "./exportReader";
-import { createMalformedItem, createMissingItem, getReferenceName } from "./exportReader";
+import {
+  createMalformedItem,
+  createMissingItem,
+  getReferenceName,
+  numericSchema,
+} from "./exportReader";
 import type { StatedTime } from "./statedTime";
 import { createStatedInstant, parseTimestamp } from "./statedTime";
 
@@ -33,13 +38,12 @@ function parseTakenAt(text: string): StatedTime | null {
 }
 
 const textSchema = z.union([z.string(), z.number()]).transform((value) => String(value).trim());
-const degreesSchema = textSchema.transform(Number);
 const itemSchema = z.object({
   externalId: textSchema.optional(),
   takenAt: textSchema.transform(parseTakenAt).refine(isNotNil),
   mediaPath: z.string().trim().min(1),
-  lat: degreesSchema.pipe(z.number().min(-90).max(90)).optional(),
-  lon: degreesSchema.pipe(z.number().min(-180).max(180)).optional(),
+  lat: numericSchema.pipe(z.number().min(-90).max(90)).optional(),
+  lon: numericSchema.pipe(z.number().min(-180).max(180)).optional(),
 });
 
 function readFields(row: unknown): Fields {

@@ -3,6 +3,7 @@ import { z } from "zod";
 
 import { parseCoordinates } from "../../memories/asset";
 import { toCalendarDate } from "../../time/calendarDate";
+import { formatDate } from "../../time/formatTime";
 import { getMediaTypeFromBytes, getMediaTypeFromName } from "../files/mediaType";
 import { groupByKey } from "../groupByKey";
 import type { ImportProblem } from "../importProblem";
@@ -16,7 +17,7 @@ import type {
 } from "./exportReader";
 import { createMalformedItem, getList, optionalTextSchema } from "./exportReader";
 import type { MatchResult, MemoryFile, MemoryRow } from "./snapchatMatching";
-import { getTrustedZipTime, matchMemories } from "./snapchatMatching";
+import { getFileDayKey, getRowDayKey, getTrustedZipTime, matchMemories } from "./snapchatMatching";
 import { createStatedInstant, parseTimestamp } from "./statedTime";
 
 const ROWS_KEY = "Saved Media";
@@ -121,22 +122,23 @@ function findIndexProblems({ entries }: ReaderInput, fileCount: number): ImportP
 }
 
 function findMatchProblems(files: MemoryFile[], result: MatchResult): ImportProblem[] {
-  const photoCount = files.filter(
-    (file) =>
-      file.mediaType === "image" && !result.matches.has(file) && getTrustedZipTime(file) === null,
-  ).length;
-  const hasUnmatchedRow = result.unmatchedRows.some((row) => row.mediaType === "image");
-  return photoCount > 0 && hasUnmatchedRow ? [{ kind: "entryTimesLost", photoCount }] : [];
+  const unmatchedDays = new Set(result.unmatchedRows.map(getRowDayKey));
+  const photoCount = files
+    .filter((file) => file.mediaType === "image" && !result.matches.has(file))
+    .filter(
+      (file) => getTrustedZipTime(file) === null && unmatchedDays.has(getFileDayKey(file)),
+    ).length;
+  return photoCount > 0 ? [{ kind: "entryTimesLost", photoCount }] : [];
 }
 
 /** A row is not missing its media if an unmatched file of its day and type could be it. */
 function listMissingItems(files: MemoryFile[], result: MatchResult): SkippedItem[] {
   const unmatchedFiles = files.filter((file) => !result.matches.has(file));
-  const filesByDay = groupByKey(unmatchedFiles, (file) => `${file.mediaType} ${file.date}`);
+  const filesByDay = groupByKey(unmatchedFiles, getFileDayKey);
   return result.unmatchedRows.flatMap((row) => {
-    const date = toCalendarDate(row.instantMs, 0);
-    if (filesByDay.get(`${row.mediaType} ${date}`)?.pop() !== undefined) return [];
-    return [{ skipReason: row.mediaType === "video" ? "video" : "mediaMissing", label: date }];
+    if (filesByDay.get(getRowDayKey(row))?.pop() !== undefined) return [];
+    const label = formatDate(toCalendarDate(row.instantMs, 0));
+    return [{ skipReason: row.mediaType === "video" ? "video" : "mediaMissing", label }];
   });
 }
 

@@ -45,6 +45,14 @@ export function getTrustedZipTime({ entry, date }: MemoryFile): number | null {
   return date === null || date === toCalendarDate(entry.zipTimeMs, 0) ? entry.zipTimeMs : null;
 }
 
+export function getRowDayKey(row: MemoryRow): string {
+  return `${row.mediaType} ${toCalendarDate(row.instantMs, 0)}`;
+}
+
+export function getFileDayKey(file: MemoryFile): string {
+  return `${file.mediaType} ${file.date}`;
+}
+
 function narrowRows(
   rows: readonly MemoryRow[],
   isPreferred: (row: MemoryRow) => boolean,
@@ -83,13 +91,10 @@ function createTimeFinder(rows: readonly MemoryRow[], offsetsSeconds: number[]):
 
 /** Counts matched rows and files too: two leftovers of a busy day need not belong together. */
 function createDayFinder(rows: readonly MemoryRow[], files: readonly MemoryFile[]): RowFinder {
-  const rowsByDay = groupByKey(
-    rows,
-    (row) => `${row.mediaType} ${toCalendarDate(row.instantMs, 0)}`,
-  );
-  const filesByDay = groupByKey(files, (file) => `${file.mediaType} ${file.date}`);
+  const rowsByDay = groupByKey(rows, getRowDayKey);
+  const filesByDay = groupByKey(files, getFileDayKey);
   return (file) => {
-    const dayKey = `${file.mediaType} ${file.date}`;
+    const dayKey = getFileDayKey(file);
     const dayRows = rowsByDay.get(dayKey) ?? [];
     return dayRows.length === 1 && filesByDay.get(dayKey)?.length === 1 ? dayRows : [];
   };

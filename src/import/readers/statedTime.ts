@@ -14,7 +14,7 @@ export interface StatedInstant {
 export type StatedTime = StatedInstant | WallClockTime;
 
 const TIMESTAMP =
-  /^(\d{4})[-/:.]?(\d{2})[-/:.]?(\d{2})(?:[T ](\d{2}):?(\d{2})(?::?(\d{2})(\.\d+)?)? ?(Z|UTC|GMT)?(?:([+-]\d{2}):?(\d{2})?)?)?$/i;
+  /^(\d{4})[-/:.]?(\d{2})[-/:.]?(\d{2})(?:[T\s](\d{2}):?(\d{2})(?::?(\d{2})(\.\d+)?)?\s?(Z|UTC|GMT)?(?:([+-]\d{2}):?(\d{2})?)?)?$/i;
 
 export function createStatedInstant(
   instantMs: number,

@@ -5,14 +5,14 @@ import type { ExportEntry } from "../files/exportEntry";
 import { getDirectory, readJson, removeExtension } from "../files/exportEntry";
 import { groupByKey } from "../groupByKey";
 import { MAX_SIDECAR_BYTE_COUNT } from "../limits";
-import { coordinatesSchema, optionalTextSchema } from "./exportReader";
+import { coordinatesSchema, numericSchema, optionalTextSchema } from "./exportReader";
 import { getSidecarKeys, parseSidecarName } from "./takeoutNames";
 
 const flagSchema = z.boolean().default(false).catch(false);
 const sidecarSchema = z.object({
   title: optionalTextSchema.transform((title) => title.normalize().toLowerCase()),
   // An album's JSON has a translated name, and differs from a sidecar in lacking this field.
-  photoTakenTime: z.object({ timestamp: z.union([z.string(), z.number()]).transform(Number) }),
+  photoTakenTime: z.object({ timestamp: numericSchema.catch(0) }),
   geoData: coordinatesSchema,
   geoDataExif: coordinatesSchema,
   trashed: flagSchema,

@@ -31,8 +31,8 @@ function CurrentStep(): ReactNode {
     case "finished":
       return (
         <>
-          <SummaryCard summary={state.summary} />
           <ProblemNotices problems={state.summary.problems} />
+          <SummaryCard summary={state.summary} />
         </>
       );
   }

@@ -30,7 +30,7 @@ export function PreviewCard({ preview }: { preview: ExportPreview }): ReactNode 
       <AppText color="supportingText">
         {photoCount === 0
           ? "There is no photo here that Perennial can import."
-          : `${formatCount(photoCount, "photo")} will take up to ${formatByteCount(photoByteCount)} on this phone. Videos and photos that are already here are skipped.`}
+          : `${formatCount(photoCount, "photo")} will take about ${formatByteCount(photoByteCount)} on this phone. Photos that are already here are skipped, and so are videos.`}
       </AppText>
       <Button
         label={photoCount === 0 ? "Show why" : "Import"}
