@@ -1,4 +1,12 @@
 module.exports = function configureBabel(api) {
   api.cache(true);
-  return { presets: ["babel-preset-expo"] };
+  return {
+    presets: ["babel-preset-expo"],
+    overrides: [
+      {
+        test: (filePath) => filePath?.includes("@zip.js"),
+        plugins: ["./plugins/babelRejectComputedImports"],
+      },
+    ],
+  };
 };
