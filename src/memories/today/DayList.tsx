@@ -18,7 +18,7 @@ import { EmptyDay } from "./EmptyDay";
 import { MemoryMenu } from "./MemoryMenu";
 import { YearStrip } from "./YearStrip";
 
-const EMPTY_STATE_HEIGHT_RATIO = 0.85;
+const EMPTY_STATE_HEIGHT_RATIO = 0.68;
 
 interface DayListProps {
   date: CalendarDate;
