@@ -98,7 +98,8 @@ export default function createAppConfig(): ExpoConfig {
       "./plugins/withBackupRules",
       "expo-router",
       "expo-iap",
-      "expo-localization",
+      // The app is in English only, and Android would mirror it on a right-to-left phone.
+      ["expo-localization", { supportsRTL: false }],
       ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
       ["expo-notifications", { icon: "./assets/images/notification-icon.png" }],
       [

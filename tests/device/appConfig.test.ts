@@ -20,10 +20,12 @@ afterEach(() => {
 describe("the introspected config", () => {
   let ios: any;
   let androidManifest: any;
+  let androidStrings: any;
 
   beforeAll(() => {
     const { modResults } = runJsonCommand("expo", "config", "--type", "introspect")._internal;
     ios = modResults.ios;
+    androidStrings = modResults.android.strings.resources.string;
     androidManifest = modResults.android.manifest.manifest;
   });
 
@@ -65,6 +67,11 @@ describe("the introspected config", () => {
       "android.permission.WRITE_EXTERNAL_STORAGE",
       "com.android.vending.BILLING",
     ]);
+  });
+
+  test("Android does not mirror the layout on a right-to-left phone", () => {
+    const setting = androidStrings.find(({ $ }: any) => $.name === "ExpoLocalization_supportsRTL");
+    expect(setting._).toBe("false");
   });
 
   test("Android uses the app's own backup rules", () => {
