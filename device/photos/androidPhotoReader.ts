@@ -31,7 +31,9 @@ export function createAndroidPhotoReader(): PhotoReader {
     deleteCancelledPattern: /didn't grant write permission/,
     // Every original is local, and the image loader downsamples it, so no preview file is needed.
     getPreviewUri: getVersionedUri,
-    getFullImageUri: getVersionedUri,
+    // An editor can preserve the modification time, and an upload must never use cached pixels.
+    getFullImageUri: async (libraryId) =>
+      `${await getVersionedUri(libraryId)}&requestedAt=${Date.now()}`,
 
     async readPhoto(libraryId) {
       const asset = new Asset(getContentUri(libraryId));

@@ -128,12 +128,11 @@ describe("encodeJpeg of an Android library photo", () => {
     expect(bitmaps.maxDecodedLongEdge).toBe(200);
   });
 
-  test("encodes the edited version", async () => {
+  test("encodes an edit that preserved the modification time", async () => {
     const spec = { width: 40, height: 30, fileName: "edited.jpg" };
     const photo = addSystemPhoto({ imagePath: toLocalPath(await writeSolidImage(spec)) });
     await encodeLibraryPhoto(photo.id);
     await writeSolidImage({ ...spec, color: "#0000FF" });
-    photo.modifiedAt += 1000;
     await encodeLibraryPhoto(photo.id);
     expect(await readDominantChannel(0, 0)).toBe("blue");
   });
