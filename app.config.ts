@@ -90,7 +90,7 @@ export default function createAppConfig(): ExpoConfig {
       adaptiveIcon: {
         foregroundImage: "./assets/images/adaptive-icon.png",
         monochromeImage: "./assets/images/adaptive-icon-monochrome.png",
-        backgroundColor: LIGHT_PAGE_COLOR,
+        backgroundColor: "#D6D3D1",
       },
     },
     plugins: [
