@@ -42,6 +42,7 @@ beforeEach(() => {
   fs.mkdirSync(getLocalPath("Downloads/média"), { recursive: true });
   for (const relativePath of USER_FILES) fs.writeFileSync(getLocalPath(relativePath), "0123456789");
   documentPicker.pickedPaths = USER_FILES.map(getLocalPath);
+  // Follows FileSystemDirectory.info, whose `files` are display names in listing order.
   Directory.prototype.info = function () {
     return { exists: true, files: fs.readdirSync(toLocalPath(this.uri)) };
   };

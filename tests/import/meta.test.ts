@@ -1,8 +1,8 @@
 import { describe, expect, test } from "vitest";
 
 import { repairMetaText } from "../../src/import/readers/metaMedia";
-import { createImage, createMetaMedia, PARIS, VIDEO } from "./support/exportFiles";
-import { importZip } from "./support/importApp";
+import { createImage, createMetaMedia, createZip, PARIS, VIDEO } from "./support/exportFiles";
+import { importFiles, importZip } from "./support/importApp";
 
 const POSTED = { takenAt: "2021-07-06T09:00:00+00:00", timePrecision: "posted", coordinates: null };
 const TAKEN = { takenAt: "2021-07-04T20:30:00+02:00", timePrecision: "exact", coordinates: PARIS };
@@ -133,6 +133,23 @@ describe("Facebook", () => {
     expect((await importExif({ taken_timestamp: 1625423400, ...PARIS })).photos).toMatchObject([
       TAKEN,
     ]);
+  });
+
+  test("a taken_timestamp in milliseconds is the same time", async () => {
+    expect((await importExif({ taken_timestamp: 1625423400000, ...PARIS })).photos).toMatchObject([
+      TAKEN,
+    ]);
+  });
+
+  test("other activity in a second part is not imported", async () => {
+    const { photos } = await importFiles({
+      "first.zip": createZip({ "posts/your_posts_1.json": [createPost({ media: firstMedia })] }),
+      "second.zip": createZip({
+        "marketplace/listings.json": [{ media: [secondMedia] }],
+        ...mediaFiles,
+      }),
+    });
+    expect(photos).toMatchObject([{ fileName: "1.jpg" }]);
   });
 
   test("a negative taken_timestamp is a time before 1970", async () => {

@@ -39,14 +39,17 @@ test.each([
   expect((await importList(list)).photos).toMatchObject([FIRST_PHOTO]);
 });
 
-test.each(["memories.json", "media.json", "posts_1.json", "memories_history.json"])(
-  "a plain list may be named %s",
-  async (name) => {
-    expect(
-      (await importZip({ [name]: [firstItem], "media/a.jpg": firstImage })).photos,
-    ).toMatchObject([FIRST_PHOTO]);
-  },
-);
+test.each([
+  "memories.json",
+  "media.json",
+  "posts_1.json",
+  "memories_history.json",
+  "photo_history.json",
+])("a plain list may be named %s", async (name) => {
+  expect(
+    (await importZip({ [name]: [firstItem], "media/a.jpg": firstImage })).photos,
+  ).toMatchObject([FIRST_PHOTO]);
+});
 
 test.each([
   "2021-07-04T18:30:01Z",

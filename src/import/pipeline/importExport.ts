@@ -76,7 +76,7 @@ export async function importExport(
     let prefetchedImage: ReturnType<typeof readCandidate> | undefined;
     for (const [index, candidate] of candidates.entries()) {
       const image = await (prefetchedImage ?? readCandidate(run, candidate));
-      // The next file inflates on this thread while native code hashes and writes this one.
+      // The next file inflates while the ports hash and write this one.
       prefetchedImage = candidates[index + 1] && readCandidate(run, candidates[index + 1]);
       const outcome = isSkipped(image) ? image : await storeCandidate(run, candidate, image);
 
@@ -93,16 +93,15 @@ export async function importExport(
     }
   }
 
-  const failure = await storeCandidates()
-    .finally(commitBatch)
-    .then(
-      () => null,
-      (error: unknown) => diagnoseFailure(error, ports.fileStorage),
-    );
-  if (failure !== null) summary.problems.unshift(failure);
+  let status: "complete" | "interrupted" = "complete";
+  try {
+    // The photos that were stored before a failure are committed too.
+    await storeCandidates().finally(commitBatch);
+  } catch (error) {
+    status = "interrupted";
+    summary.problems.unshift(await diagnoseFailure(error, ports.fileStorage));
+  }
   // If this fails too, the import stays "running" and the next recovery closes it.
-  await closeImport(context, run.importId, failure === null ? "complete" : "interrupted").catch(
-    noop,
-  );
+  await closeImport(context, run.importId, status).catch(noop);
   return summary;
 }

@@ -12,7 +12,8 @@ import type { ExportIndex, ExportReader } from "./exportReader";
 const MAX_PROBE_COUNT = 100;
 
 /** Chats, sign-ins and device lists are never opened, not even to check their shape. */
-const PRIVATE_NAME = /^(?:\w+_history|messages?(?:_\d+)?|account|devices|friends|contacts)\.json$/i;
+const PRIVATE_NAME =
+  /^(?:(?:chat|snap|talk|location|search|account)_history|messages?(?:_\d+)?|account|devices|friends|contacts)\.json$/i;
 const PRIVATE_DIRECTORY =
   /(?:^|\/)(?:messages|conversations|google chat|\w+_information|location history[^/]*)\//i;
 
@@ -36,7 +37,11 @@ export async function findIndexes(
   const search: IndexSearch = { indexes: [], problems: [], probeProblems: [] };
   let remainingByteCount = MAX_INDEX_BYTE_COUNT;
 
-  async function examineEntry(entry: ExportEntry, problems: ImportProblem[]): Promise<void> {
+  async function examineEntry(
+    entry: ExportEntry,
+    eligibleReaders: readonly ExportReader[],
+    problems: ImportProblem[],
+  ): Promise<void> {
     if (entry.byteCount > remainingByteCount) {
       problems.push({ kind: "indexTooLarge", fileName: entry.name });
       return;
@@ -44,7 +49,7 @@ export async function findIndexes(
     remainingByteCount -= entry.byteCount;
     try {
       const index = { entry, json: await readJson(entry) };
-      const reader = readers.find((reader) => reader.index?.hasShape(index));
+      const reader = eligibleReaders.find((reader) => reader.index?.hasShape(index));
       if (reader !== undefined) search.indexes.push({ ...index, format: reader.format });
     } catch (error) {
       problems.push(toProblem(error, { kind: "damagedIndex", fileName: entry.name }));
@@ -57,15 +62,18 @@ export async function findIndexes(
   const [namedEntries, otherEntries] = partition(jsonEntries, (entry) =>
     readers.some((reader) => reader.index?.pathPattern?.test(entry.path)),
   );
-  for (const entry of namedEntries) await examineEntry(entry, search.problems);
+  for (const entry of namedEntries) await examineEntry(entry, readers, search.problems);
 
+  // The other parts of a recognized export hold JSON that resembles an index and is not one.
+  const probeReaders =
+    search.indexes.length === 0 ? readers : readers.filter((reader) => reader.format === "plain");
   const indexedSources = new Set(search.indexes.map(({ entry }) => getSource(entry)));
   const probeEntries = otherEntries.filter((entry) => !PRIVATE_NAME.test(entry.name));
   for (const [source, sourceEntries] of groupByKey(probeEntries, getSource)) {
     if (indexedSources.has(source)) continue;
     const shallowestFirst = sortBy(sourceEntries, [(entry) => entry.path.split("/").length]);
     for (const entry of shallowestFirst.slice(0, MAX_PROBE_COUNT)) {
-      await examineEntry(entry, search.probeProblems);
+      await examineEntry(entry, probeReaders, search.probeProblems);
     }
   }
   return search;

@@ -17,7 +17,7 @@ import {
   optionalTextSchema,
 } from "./exportReader";
 import type { StatedTime } from "./statedTime";
-import { createStatedInstant, parseTimestamp } from "./statedTime";
+import { createStatedInstant, parseEpochTime, parseTimestamp } from "./statedTime";
 
 /** An unvalidated media object, which Instagram and Facebook share, and the post that holds it. */
 export interface MediaReference {
@@ -41,18 +41,18 @@ interface ParsedMedia {
   coordinates: Coordinates | null;
 }
 
-const epochSecondsSchema = numericSchema.default(0).catch(0);
+const epochTimeSchema = numericSchema.default(0).catch(0);
 const postSchema = z.object({
-  creation_timestamp: epochSecondsSchema,
-  timestamp: epochSecondsSchema,
+  creation_timestamp: epochTimeSchema,
+  timestamp: epochTimeSchema,
 });
 const exifSchema = z.object({
-  taken_timestamp: epochSecondsSchema,
+  taken_timestamp: epochTimeSchema,
   date_time_original: optionalTextSchema,
 });
 const mediaSchema = z.object({
   uri: optionalTextSchema,
-  creation_timestamp: epochSecondsSchema,
+  creation_timestamp: epochTimeSchema,
   media_metadata: z.object({ photo_metadata: z.unknown() }).optional().catch(undefined),
   // Instagram's names for `uri` and `creation_timestamp` until 2020.
   path: optionalTextSchema,
@@ -95,10 +95,10 @@ function parseMedia(index: ExportIndex, reference: MediaReference): ParsedMedia 
   const uri = repairMetaText(media.uri || media.path);
   const times = [
     parseTimestamp(exif.date_time_original),
-    createStatedInstant(exif.taken_timestamp * 1000),
+    parseEpochTime(exif.taken_timestamp),
     parseLegacyTime(media.taken_at),
-    ...[media.creation_timestamp, post?.creation_timestamp, post?.timestamp].map((seconds = 0) =>
-      createStatedInstant(seconds * 1000, "posted"),
+    ...[media.creation_timestamp, post?.creation_timestamp, post?.timestamp].map((epochTime = 0) =>
+      parseEpochTime(epochTime, "posted"),
     ),
   ].filter(isNotNil);
   if (uri === "" || times.length === 0) return null;

@@ -13,7 +13,7 @@ import {
   numericSchema,
 } from "./exportReader";
 import type { StatedTime } from "./statedTime";
-import { createStatedInstant, parseTimestamp } from "./statedTime";
+import { parseEpochTime, parseTimestamp } from "./statedTime";
 
 /** The accepted spellings of each field, without case or separators, in order of preference. */
 const FIELD_ALIASES = {
@@ -26,15 +26,9 @@ const FIELD_ALIASES = {
 
 type Fields = Partial<Record<keyof typeof FIELD_ALIASES, unknown>>;
 
-// As seconds this is the year 5138, and as milliseconds 1973.
-const MIN_EPOCH_MILLISECONDS = 1e11;
-
 function parseTakenAt(text: string): StatedTime | null {
   // Shorter digit strings are years or basic ISO dates.
-  if (!/^-?\d{9,}(?:\.\d+)?$/.test(text)) return parseTimestamp(text);
-  const epochTime = Number(text);
-  const isInSeconds = Math.abs(epochTime) < MIN_EPOCH_MILLISECONDS;
-  return createStatedInstant(isInSeconds ? epochTime * 1000 : epochTime);
+  return /^-?\d{9,}(?:\.\d+)?$/.test(text) ? parseEpochTime(Number(text)) : parseTimestamp(text);
 }
 
 const textSchema = z.union([z.string(), z.number()]).transform((value) => String(value).trim());

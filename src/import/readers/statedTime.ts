@@ -16,6 +16,9 @@ export type StatedTime = StatedInstant | WallClockTime;
 const TIMESTAMP =
   /^(\d{4})[-/:.]?(\d{2})[-/:.]?(\d{2})(?:[T\s](\d{2}):?(\d{2})(?::?(\d{2})(\.\d+)?)?\s?(Z|UTC|GMT)?(?:([+-]\d{2}):?(\d{2})?)?)?$/i;
 
+// As seconds this is the year 5138, and as milliseconds 1973.
+const MIN_EPOCH_MILLISECONDS = 1e11;
+
 export function createStatedInstant(
   instantMs: number,
   timePrecision: TimePrecision = "exact",
@@ -23,6 +26,15 @@ export function createStatedInstant(
   return isPlausibleInstant(instantMs)
     ? { instantMs, utcOffsetMinutes: null, timePrecision }
     : null;
+}
+
+/** Parses epoch seconds or milliseconds. */
+export function parseEpochTime(
+  epochTime: number,
+  timePrecision: TimePrecision = "exact",
+): StatedInstant | null {
+  const isInSeconds = Math.abs(epochTime) < MIN_EPOCH_MILLISECONDS;
+  return createStatedInstant(isInSeconds ? epochTime * 1000 : epochTime, timePrecision);
 }
 
 /** Parses ISO 8601 and its year-first variants, with or without a time and an offset. */

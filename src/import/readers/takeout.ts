@@ -5,7 +5,7 @@ import { getBaseName, getDirectory, isJsonEntry, removeExtension } from "../file
 import { getMediaTypeFromName } from "../files/mediaType";
 import { groupByKey } from "../groupByKey";
 import type { ExportItem, ExportReader } from "./exportReader";
-import { createStatedInstant } from "./statedTime";
+import { parseEpochTime } from "./statedTime";
 import { getOriginalStem } from "./takeoutNames";
 import type { Sidecar } from "./takeoutSidecars";
 import { createSidecarFinder } from "./takeoutSidecars";
@@ -97,13 +97,13 @@ function getCopyKey({ entry, sidecar }: AlbumItem): string {
 
 function toExportItem({ entry, sidecar }: AlbumItem): ExportItem {
   if (sidecar?.trashed || sidecar?.archived) return { skipReason: "archived", label: entry.name };
-  const takenSeconds = sidecar?.photoTakenTime.timestamp ?? 0;
-  const time = createStatedInstant(takenSeconds * 1000);
+  const epochTime = sidecar?.photoTakenTime.timestamp ?? 0;
+  const time = parseEpochTime(epochTime);
   // Two photos can share a title and a second, so an id needs the zip's checksum as well.
   const hasId = sidecar !== null && entry.crc32 !== null;
   return {
     entry,
-    externalId: hasId ? `${takenSeconds} ${entry.crc32} ${sidecar.title}` : null,
+    externalId: hasId ? `${epochTime} ${entry.crc32} ${sidecar.title}` : null,
     time,
     coordinates: sidecar?.geoData ?? sidecar?.geoDataExif ?? null,
     isIndexed: time !== null,
