@@ -4,7 +4,7 @@ import { mkdir, readFile, writeFile } from "node:fs/promises";
 import { getModelPath, MODEL_DIRECTORY } from "../dev/scoring/modelPath";
 import type { ModelName } from "../src/ports/inference";
 import { MODEL_NAMES } from "../src/ports/inference";
-import { buildClutterHead, readClutterHead } from "./models/clutterHead";
+import { COMMITTED_HEAD_PATH } from "../training/headFiles";
 import {
   buildCellStatistics,
   buildFaceResampler,
@@ -15,7 +15,7 @@ import { loadMobileNetWeights } from "./models/mobileNet";
 async function generateModels(): Promise<void> {
   const models: Record<ModelName, Uint8Array> = {
     featureExtractor: buildFeatureExtractor(await loadMobileNetWeights()),
-    clutterHead: buildClutterHead(await readClutterHead()),
+    clutterHead: await readFile(COMMITTED_HEAD_PATH),
     faceResampler: buildFaceResampler(),
     faceDetector: await readFile(
       require.resolve("@mediapipe/face_detection/face_detection_full_range.tflite"),

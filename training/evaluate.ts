@@ -8,11 +8,11 @@ import { reportAbsolute } from "../bench/report";
 import { openImage } from "../dev/node/openImage";
 import { createNodeInference } from "../dev/scoring/nodeInference";
 import { decodeImageBytes } from "../dev/scoring/nodePixelDecoder";
-import { readClutterHead } from "../scripts/models/clutterHead";
 import type { Scores } from "../src/memories/asset";
 import type { Strictness } from "../src/memories/rules/clutter";
 import { isClutter } from "../src/memories/rules/clutter";
 import { scorePixels, SCORING_PREVIEW_LONG_EDGE } from "../src/scoring/scorer";
+import { readTrainingSources } from "./headFiles";
 import type { LabelledPhoto, PhotoClass } from "./labelledPhotos";
 import { FRAME_FILLING_SOURCES, runWithLabelledPhotos } from "./labelledPhotos";
 import { synthesizeBurst } from "./synthesis/burstFrames";
@@ -136,7 +136,7 @@ async function evaluateScorer(labelledPhotos: LabelledPhoto[]): Promise<void> {
       throw new Error(`Cannot score ${photo.filePath}: ${String(error)}`, { cause: error });
     }
   }
-  const { trainingSources } = await readClutterHead();
+  const trainingSources = await readTrainingSources();
   const heldOutPhotos = photos.filter(({ source }) => !trainingSources.includes(source));
   const heldOutSources = uniq(heldOutPhotos.map(({ source }) => source)).sort();
   console.log(`${heldOutPhotos.length} photos from held-out sources: ${heldOutSources.join(", ")}`);

@@ -1,4 +1,4 @@
-import { existsSync, readdirSync } from "node:fs";
+import { existsSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 export const PHOTO_CLASSES = ["people", "scene", "receipt", "document", "screen"] as const;
@@ -43,6 +43,20 @@ export function listLabelledPhotos(directory: string): LabelledPhoto[] {
     );
   }
   return photos;
+}
+
+export function readPhotosByClass(photos: readonly LabelledPhoto[]): Record<PhotoClass, Buffer[]> {
+  const files: Record<PhotoClass, Buffer[]> = {
+    people: [],
+    scene: [],
+    receipt: [],
+    document: [],
+    screen: [],
+  };
+  for (const { photoClass, filePath } of photos) files[photoClass].push(readFileSync(filePath));
+  const emptyClass = PHOTO_CLASSES.find((photoClass) => files[photoClass].length === 0);
+  if (emptyClass) throw new Error(`Class ${emptyClass} has no training photos`);
+  return files;
 }
 
 /** Runs `command` on the directory in the first command-line argument, and reports a failure. */

@@ -40,9 +40,13 @@ async function loadRuntime(): Promise<void> {
   }
 }
 
+export function ensureNodeRuntime(): Promise<unknown> {
+  return getGlobalLiteRtPromise() ?? loadRuntime();
+}
+
 export function createNodeInference(): Inference {
   return createLiteRtInference({
-    ensureRuntime: () => getGlobalLiteRtPromise() ?? loadRuntime(),
+    ensureRuntime: ensureNodeRuntime,
     resolveModel: (name) => readFile(getModelPath(name)),
   });
 }

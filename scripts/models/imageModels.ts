@@ -28,8 +28,9 @@ import { serializeGraph } from "./tfliteFile";
 const LUMA_WEIGHTS = [0.299, 0.587, 0.114];
 const CHROMA_WEIGHTS = [-0.169, -0.331, 0.5, 0.5, -0.419, -0.081];
 
-const AVERAGE_POOLED_BLOCKS = [3, 6, 8, 10, 12, 13, 14, 15, 16];
-const MAX_POOLED_BLOCKS = [6, 10, 13];
+/** Middle blocks respond to text and edges, and the last block to whole objects. */
+const AVERAGE_POOLED_BLOCKS = [8, 10, 12, 13, 16];
+const MAX_POOLED_BLOCKS = [10, 13];
 
 function addCanvasInput(graph: Graph): Tensor {
   return addInput(graph, "uint8", [1, CANVAS_EDGE, CANVAS_EDGE, BYTES_PER_PIXEL]);

@@ -14,7 +14,11 @@ import {
 import { drawTextLine } from "./text";
 
 /** Draws a display with a bezel in `box`. */
-function drawDisplay(context: SynthesisContext, box: Box): string {
+function drawDisplay(
+  context: SynthesisContext,
+  box: Box,
+  drawContent = drawDesktopInterface,
+): string {
   const { random } = context;
   const [left, top, width, height] = box;
   const bezel = random.nextFloat(10, 36);
@@ -24,9 +28,7 @@ function drawDisplay(context: SynthesisContext, box: Box): string {
     : pickColor(random, 5, 55, 85);
   return [
     drawRectangle(box, bezelColor, random.nextFloat(2, 18)),
-    random.nextBoolean(0.12)
-      ? drawPhoto(context, panelBox)
-      : drawDesktopInterface(context, panelBox),
+    random.nextBoolean(0.12) ? drawPhoto(context, panelBox) : drawContent(context, panelBox),
     drawTextLine(random, left + width / 2 - 20, top + height - 24, 45, {
       script: "uppercase",
       size: 13,
@@ -95,12 +97,15 @@ export function drawLaptop(context: SynthesisContext): Drawing {
   return { width: 1100, height: 580 + depth, elements };
 }
 
-export function drawMonitor(context: SynthesisContext): Drawing {
+export function drawMonitor(
+  context: SynthesisContext,
+  drawContent = drawDesktopInterface,
+): Drawing {
   const standColor = pickColor(context.random, 5, 5, 45);
   const elements = [
     drawRectangle([410, 540, 80, 90], standColor),
     drawEllipse(450, 632, 150, 17, standColor),
-    drawDisplay(context, [0, 0, 900, 560]),
+    drawDisplay(context, [0, 0, 900, 560], drawContent),
   ];
   return { width: 900, height: 650, elements };
 }
@@ -113,7 +118,7 @@ export function drawFingers(random: Random, x: number, top: number, count: numbe
   );
 }
 
-export function drawPhone(context: SynthesisContext): Drawing {
+export function drawPhone(context: SynthesisContext, drawContent = drawPhoneInterface): Drawing {
   const { random } = context;
   const bezel = random.nextFloat(8, 18);
   const chin = random.pickItem([bezel, bezel, 60]);
@@ -122,7 +127,7 @@ export function drawPhone(context: SynthesisContext): Drawing {
     isHeld ? drawFingers(random, 425, 380, 4) + drawFingers(random, 55, 450, 1) : "",
     drawRectangle([56, 0, 368, 760], pickColor(random, 25, 8, 55), 48),
     drawRectangle([60, 4, 360, 752], pickColor(random, 15, 2, 10), 44),
-    drawPhoneInterface(context, [60 + bezel, 4 + chin, 360 - 2 * bezel, 752 - 2 * chin]),
+    drawContent(context, [60 + bezel, 4 + chin, 360 - 2 * bezel, 752 - 2 * chin]),
     drawEllipse(240, 32, random.pickItem([8, 45]), 9, "#050505"),
     random.nextBoolean(0.4)
       ? drawPhoto(context, [70, 20, 340, 720], random.nextFloat(0.04, 0.14))

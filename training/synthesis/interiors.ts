@@ -22,7 +22,11 @@ import {
 import { drawTextBlock } from "./text";
 
 /** Draws a shape in `color` with a soft highlight and shade. */
-function drawShaded(random: Random, color: string, drawShape: (fill: string) => string): string {
+export function drawShaded(
+  random: Random,
+  color: string,
+  drawShape: (fill: string) => string,
+): string {
   const shades = Array.from({ length: random.nextInteger(2, 4) }, () =>
     random.pickItem(["#0006", "#0003", "#0000", "#fff2"]),
   );
@@ -68,7 +72,7 @@ function drawFurnishing(context: SynthesisContext, box: Box): string {
   const { random } = context;
   const [left, top, width, height] = box;
   const color = pickInteriorColor(random);
-  const drawCabinet = (): string =>
+  const drawCupboard = (): string =>
     drawShaded(random, color, (fill) => drawRectangle(box, fill)) +
     drawGrid(
       box,
@@ -125,8 +129,8 @@ function drawFurnishing(context: SynthesisContext, box: Box): string {
     return embedDrawing(picture, [left, top, picture.width / 4, picture.height / 4]);
   };
   return random.pickItem([
-    drawCabinet,
-    drawCabinet,
+    drawCupboard,
+    drawCupboard,
     drawWindow,
     drawWindow,
     drawCurtain,

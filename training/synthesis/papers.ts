@@ -3,6 +3,7 @@ import type { Box, Drawing, SynthesisContext } from "./svg";
 import {
   drawGrid,
   drawPhoto,
+  drawPolygon,
   drawRectangle,
   drawStroke,
   fillWithGradient,
@@ -211,4 +212,22 @@ export function drawWhiteboard({ random }: Pick<SynthesisContext, "random">): Dr
     notes,
   ];
   return { width: 900, height: 600, elements };
+}
+
+/** Adds the facets of light and shade that crumpled paper has. */
+export function addCreases(random: Random, paper: Drawing): Drawing {
+  const facets = repeatElements(random.nextInteger(15, 90), () => {
+    const center = [random.nextFloat(0, paper.width), random.nextFloat(0, paper.height)];
+    const corners = [...center, ...center, ...center].map(
+      (value) => value + random.nextFloat(-130, 130),
+    );
+    const shades = [random.pickItem(["#0001", "#0002", "#0003"]), "#0000"];
+    return fillWithGradient(
+      random,
+      shades,
+      (fill) => drawPolygon(corners, fill),
+      random.nextBoolean(0.5),
+    );
+  });
+  return { ...paper, elements: [...paper.elements, facets] };
 }
