@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from "react";
 import type { TextInputProps } from "react-native";
 import { TextInput, View } from "react-native";
 
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { RADII, TEXT_STYLES } from "../styles/theme";
 import { createThemedStyles } from "../styles/useTheme";
 import { AppText } from "./AppText";
@@ -21,6 +22,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
+  useAnnouncement(errorMessage);
   const hasError = errorMessage !== undefined;
   return (
     <View style={styles.field}>
@@ -41,7 +43,7 @@ export function TextField({
         <View style={styles.accessory}>{accessory}</View>
       </View>
       {hasError && (
-        <AppText variant="small" color="destructive" role="alert">
+        <AppText variant="small" color="destructive" aria-live="polite">
           {errorMessage}
         </AppText>
       )}

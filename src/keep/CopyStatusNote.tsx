@@ -5,6 +5,7 @@ import { AppText } from "../components/AppText";
 import { useAppSelector } from "../hooks/useAppSelector";
 import { useServices } from "../hooks/useServices";
 import type { Asset } from "../memories/asset";
+import { MAX_CONTROL_FONT_SCALE } from "../styles/theme";
 import { getUploadEligibility } from "./copies/eligibility";
 import type { CopyState } from "./copies/keptCopy";
 import type { QueueStatus } from "./keepSlice";
@@ -57,7 +58,12 @@ export function CopyStatusNote({ asset }: { asset: Asset }): ReactNode {
   const note = isCopyOnly ? getCopyOnlyNote(asset) : getNote(asset, copyState, queueStatus);
   if (note === null) return null;
   return (
-    <AppText variant="label" color="supportingText" isCentered>
+    <AppText
+      variant="label"
+      color="supportingText"
+      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      isCentered
+    >
       {note}
     </AppText>
   );

@@ -1,4 +1,4 @@
-import { inRange } from "es-toolkit";
+import { inRange, noop } from "es-toolkit";
 
 import type { Copy, CopyPage } from "../../../api/copies";
 import { MAX_PAGE_SIZE } from "../../../api/copies";
@@ -81,25 +81,36 @@ async function handleUnlistedCopies(
   }
 }
 
+async function publishCopies({ events, sessions }: KeepContext): Promise<void> {
+  events.emit("memoriesChanged", { monthDays: null });
+  await sessions.publishState();
+}
+
+function requestPage({ client }: AccountSession, cursor?: string): Promise<CopyPage> {
+  const request = client.listCopies({ cursor, limit: MAX_PAGE_SIZE });
+  // It can reject before the caller awaits it, which would be reported as an unhandled rejection.
+  request.catch(noop);
+  return request;
+}
+
 /** Makes the stored rows match the server's listing. The caller must hold the copy lock. */
 export async function syncAllCopies(context: KeepContext, session: AccountSession): Promise<void> {
-  const { ports, database, events, sessions } = context;
+  const { ports, database } = context;
   const listedIds = new Set<string>();
-  let cursor: string | undefined;
-  do {
-    const page: CopyPage = await session.client.listCopies({ cursor, limit: MAX_PAGE_SIZE });
+  let pageRequest: Promise<CopyPage> | null = requestPage(session);
+  while (pageRequest !== null) {
+    const page: CopyPage = await pageRequest;
+    // The next page downloads while this one is written.
+    pageRequest = page.nextCursor === null ? null : requestPage(session, page.nextCursor);
     await mergePage(context, session, page.copies);
     for (const copy of page.copies) listedIds.add(copy.assetId);
-    events.emit("memoriesChanged", { monthDays: null });
-    await sessions.publishState();
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor !== undefined);
+    if (pageRequest !== null) await publishCopies(context);
+  }
 
   await handleUnlistedCopies(context, session.userId, listedIds);
   await extendHiddenGroups(context);
   await saveSyncTime(database, session.userId, ports.clock.getNow());
-  events.emit("memoriesChanged", { monthDays: null });
-  await sessions.publishState();
+  await publishCopies(context);
 }
 
 async function matchesServerTotals(

@@ -28,7 +28,6 @@ async function excludeDuplicates(
   { days, store }: KeepContext,
   assetIds: string[],
 ): Promise<string[]> {
-  if (assetIds.length === 0) return assetIds;
   const { exclusions } = await days.loadDay(store.getState().date.today);
   const duplicates = exclusions.filter(({ reason }) => reason === "duplicate");
   return difference(
@@ -54,8 +53,10 @@ export async function enqueueAssets(
 
   // New rows do not wait for the lock, so closing the app during a slow request loses none.
   const newIds = assets.map(({ id }) => id).filter((id) => !copies.has(id));
-  await insertQueuedCopies(database, userId, await excludeDuplicates(context, newIds));
-  await sessions.publishState();
+  if (newIds.length > 0) {
+    await insertQueuedCopies(database, userId, await excludeDuplicates(context, newIds));
+    await sessions.publishState();
+  }
 
   for (const asset of assets) {
     const copy = copies.get(asset.id);

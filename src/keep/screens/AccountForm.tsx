@@ -3,7 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useState } from "react";
 import { Controller, useForm } from "react-hook-form";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import {
   credentialsSchema,
@@ -18,6 +18,7 @@ import { Icon } from "../../components/Icon";
 import { Section } from "../../components/Section";
 import { TextField } from "../../components/TextField";
 import { Touchable } from "../../components/Touchable";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useServices } from "../../hooks/useServices";
 import { MIN_TARGET_SIZE } from "../../styles/theme";
 import { getErrorMessage } from "./errorMessages";
@@ -46,14 +47,12 @@ export function AccountForm({ defaultMode, defaultEmail }: AccountFormProps): Re
     defaultValues: { email: defaultEmail, password: "" },
   });
 
-  function showMessage(text: string, color: FormMessage["color"]): void {
-    setMessage({ text, color });
-    AccessibilityInfo.announceForAccessibility(text);
-  }
+  useAnnouncement(message?.text);
 
   const mutationOptions = {
     onMutate: (): void => setMessage(null),
-    onError: (error: Error): void => showMessage(getErrorMessage(error), "destructive"),
+    onError: (error: Error): void =>
+      setMessage({ text: getErrorMessage(error), color: "destructive" }),
     // The mutation cache would otherwise hold the password for minutes.
     gcTime: 0,
   };
@@ -65,10 +64,10 @@ export function AccountForm({ defaultMode, defaultEmail }: AccountFormProps): Re
     ...mutationOptions,
     mutationFn: account.requestPasswordReset,
     onSuccess: (_result, email) =>
-      showMessage(
-        `If ${email} has an account, a link to reset its password is on its way.`,
-        "text",
-      ),
+      setMessage({
+        text: `If ${email} has an account, a link to reset its password is on its way.`,
+        color: "text",
+      }),
   });
 
   const submitForm = handleSubmit((credentials) => {
@@ -144,7 +143,7 @@ export function AccountForm({ defaultMode, defaultEmail }: AccountFormProps): Re
           )}
         />
         {message !== null && (
-          <AppText variant="small" color={message.color}>
+          <AppText variant="small" color={message.color} aria-live="polite">
             {message.text}
           </AppText>
         )}

@@ -6,6 +6,7 @@ import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Dialog } from "../../components/Dialog";
 import { showToast } from "../../components/toastStore";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useAppSelector } from "../../hooks/useAppSelector";
 import { useServices } from "../../hooks/useServices";
 import { formatCount } from "../../utils/formatQuantity";
@@ -53,6 +54,8 @@ export function DeleteAccountDialog({
   });
   const counts = query.data;
   const error = query.error ?? deletion.error;
+  const errorMessage = error === null ? undefined : getErrorMessage(error);
+  useAnnouncement(errorMessage);
 
   return (
     <Dialog
@@ -66,9 +69,9 @@ export function DeleteAccountDialog({
       // A request that has been sent cannot be cancelled.
       onCancel={deletion.isPending ? noop : onClose}
     >
-      {error !== null && (
-        <AppText variant="small" color="destructive" role="alert">
-          {getErrorMessage(error)}
+      {errorMessage !== undefined && (
+        <AppText variant="small" color="destructive" aria-live="polite">
+          {errorMessage}
         </AppText>
       )}
       {counts === undefined && (

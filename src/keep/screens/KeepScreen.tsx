@@ -56,6 +56,7 @@ export function KeepScreen(): ReactNode {
       <SubscriptionStatus />
       {!hasSession && (
         <AccountForm
+          key={account?.userId}
           defaultMode={account === null && purchaseStatus === "paid" ? "register" : "signIn"}
           defaultEmail={account?.email ?? ""}
         />

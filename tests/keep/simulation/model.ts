@@ -104,7 +104,8 @@ export class KeepModel {
     await this.waitUntilSettled();
     // Checked before any sign-in, which would list all copies and so repair more.
     if (phone.state.hasSession) this.checkNothingHiddenOnServer();
-    for (const accountIndex of accountIndexes) {
+    for (const [accountIndex, { copies }] of phone.server.accounts.entries()) {
+      if (!this.listHiddenIds().some((assetId) => copies.has(assetId))) continue;
       await phone.signIn(accountIndex);
       await this.waitUntilSettled();
       this.checkNothingHiddenOnServer();
@@ -159,16 +160,17 @@ export class KeepModel {
   }
 
   /** An account may upload what Today last showed from the library while it was signed in. */
-  recordSurfacedPictures() {
-    const { library, state } = this.phone;
+  private recordSurfacedPictures() {
+    const { state } = this.phone;
     if (state.account === null) return;
-    for (const { fileName, uri } of library.listRecords()) {
-      if (!this.lastSurfacedAssets.some((asset) => asset.fileName === fileName)) continue;
-      const { pictureId } = decodePicture(uri);
+    const pictureIds = this.surfacedPictureIds.get(state.account.userId)!;
+    const libraryPictureIds = this.phone.listLibraryPictures().map(({ pictureId }) => pictureId);
+    for (const slot of range(SLOT_COUNT)) {
+      if (!this.lastSurfacedAssets.some(({ fileName }) => fileName === `picture-${slot}.jpg`))
+        continue;
+      if (libraryPictureIds.includes(slot)) pictureIds.add(slot);
       // The queue holds asset ids, so a picture that takes over a queued id is uploaded in its place.
-      const successorId = (pictureId % SLOT_COUNT) + SLOT_COUNT;
-      if (pictureId < FIRST_FORBIDDEN_PICTURE_ID)
-        this.surfacedPictureIds.get(state.account.userId)!.add(pictureId).add(successorId);
+      pictureIds.add(slot + SLOT_COUNT);
     }
   }
 
