@@ -14,6 +14,7 @@ import { BackendError } from "../src/ports/keepBackend";
 const REQUEST_TIMEOUT_MS = 30_000;
 
 export interface HttpBackendOptions {
+  isConfigured: () => boolean;
   /** Returns a new instance on each call, usually from `createHttpClient`. */
   createClient: () => AxiosInstance;
   /** Adds the file part, whose representation differs between runtimes. */
@@ -103,6 +104,7 @@ export function createHttpBackend(options: HttpBackendOptions): KeepBackend {
   }
 
   return {
+    isConfigured: options.isConfigured,
     async registerAccount(credentials) {
       return parseBody(sessionSchema, await postAnonymously("/auth/register", credentials));
     },

@@ -6,22 +6,22 @@ import type { KeepBackend } from "../src/ports/keepBackend";
 import { createFileStorage } from "./fileStorage";
 import { createHttpBackend, createHttpClient } from "./httpBackend";
 
-/** Read on first use, so that a build without a backend still runs everything except Keep. */
-function getBackendUrl(): string {
-  const backendUrl: unknown = Constants.expoConfig?.extra?.backendUrl;
-  const { data } = z.url({ protocol: __DEV__ ? /^https?$/ : /^https$/ }).safeParse(backendUrl);
-  if (data === undefined) {
-    throw new Error(
-      `extra.backendUrl must be an https URL, received ${JSON.stringify(backendUrl)}`,
-    );
-  }
-  return data;
+/** Returns undefined if the URL is missing, or is not HTTPS in a release build. */
+function findBackendUrl(): string | undefined {
+  const urlSchema = z.url({ protocol: __DEV__ ? /^https?$/ : /^https$/ });
+  return urlSchema.safeParse(Constants.expoConfig?.extra?.backendUrl).data;
 }
 
 export function createKeepBackend(): KeepBackend {
   const fileStorage = createFileStorage();
   return createHttpBackend({
-    createClient: () => createHttpClient(getBackendUrl()),
+    isConfigured: () => findBackendUrl() !== undefined,
+
+    createClient() {
+      const backendUrl = findBackendUrl();
+      if (backendUrl === undefined) throw new Error("extra.backendUrl must be an https URL");
+      return createHttpClient(backendUrl);
+    },
 
     // React Native's XMLHttpRequest, which axios prefers over fetch, streams a `{ uri }` part.
     async appendImage(form, imagePath) {

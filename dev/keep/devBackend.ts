@@ -17,6 +17,8 @@ export function createDevBackend({
   fileStorage,
 }: DevBackendOptions): KeepBackend {
   return createHttpBackend({
+    isConfigured: () => true,
+
     createClient() {
       const client = createHttpClient(baseUrl);
       client.interceptors.request.use(async (config) => {

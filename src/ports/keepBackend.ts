@@ -37,6 +37,8 @@ export interface AccountClient {
 }
 
 export interface KeepBackend {
+  /** False in a build without a server address, where every request fails. */
+  isConfigured(): boolean;
   registerAccount(credentials: Credentials): Promise<Session>;
   logIn(credentials: Credentials): Promise<Session>;
   requestPasswordReset(email: string): Promise<void>;

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import Constants from "expo-constants";
 import { Linking, RefreshControl } from "react-native";
 import { Presets } from "react-native-pulsar";
 import sharp from "sharp";
@@ -145,10 +146,25 @@ describe("Memory detail", () => {
   });
 });
 
-test("Keep shows the store's price in a build with no backend URL", async () => {
-  await launchApp();
-  await pressButton("Keep");
-  expect(await screen.findByText(/19,99\s€ a year/)).toBeOnTheScreen();
+describe("Keep", () => {
+  afterEach(() => {
+    Constants.expoConfig.extra = {};
+  });
+
+  test("it offers no purchase in a build with no backend URL", async () => {
+    await launchApp();
+    await pressButton("Keep");
+    await expectHeading("Keep isn’t available in this version");
+  });
+
+  test("it sells the subscription at the store's price", async () => {
+    Constants.expoConfig.extra = { backendUrl: "https://keep.example.com" };
+    await launchApp();
+    await pressButton("Keep");
+    expect(await screen.findByText(/19,99\s€ a year/)).toBeOnTheScreen();
+    await pressButton("Subscribe");
+    expect(await screen.findByText("You’re subscribed")).toBeOnTheScreen();
+  });
 });
 
 test.each([

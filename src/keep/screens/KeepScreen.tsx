@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useEffect } from "react";
 
 import { Screen } from "../../components/Screen";
-import { LoadingView } from "../../components/StatusViews";
+import { EmptyView, LoadingView } from "../../components/StatusViews";
 import type { KeepAccount } from "../../db/repositories/keepAccounts";
 import { useAppSelector } from "../../hooks/useAppSelector";
 import { useServices } from "../../hooks/useServices";
@@ -34,7 +34,7 @@ function AccountDetails({ account }: { account: KeepAccount }): ReactNode {
   );
 }
 
-export function KeepScreen(): ReactNode {
+function ConfiguredKeepScreen(): ReactNode {
   const { keep } = useServices();
   const { isLoaded, account, hasSession, purchaseStatus } = useAppSelector((state) => state.keep);
 
@@ -62,6 +62,20 @@ export function KeepScreen(): ReactNode {
         />
       )}
       {account !== null && <AccountDetails account={account} />}
+    </Screen>
+  );
+}
+
+export function KeepScreen(): ReactNode {
+  const { backend } = useServices().ports;
+  if (backend.isConfigured()) return <ConfiguredKeepScreen />;
+  // Without a server, the store would take a payment that grants nothing.
+  return (
+    <Screen title="Keep">
+      <EmptyView
+        title="Keep isn’t available in this version"
+        message="Your daily memories work without it."
+      />
     </Screen>
   );
 }
