@@ -27,7 +27,9 @@ async function runBlockingAction(model: KeepModel, action: () => Promise<unknown
   try {
     await action();
   } catch (error) {
-    if (!(error instanceof BackendError)) throw error;
+    // A later command can delete the photo while the action is reading it.
+    const isExpected = error instanceof BackendError || error.message.endsWith("does not exist.");
+    if (!isExpected) throw error;
   } finally {
     model.isUserWaiting = false;
   }
