@@ -13,12 +13,12 @@ import {
   saveCopies,
 } from "../../db/repositories/keptCopies";
 import { insertMarkedMemory } from "../../db/repositories/markedMemories";
+import { extendHiddenGroups } from "../../memories/extendHiddenGroups";
 import { DAY_MS } from "../../time/calendarDate";
 import type { AccountSession } from "../account/sessionManager";
 import type { KeepContext } from "../keepContext";
 import { selectIsSubscriber } from "../keepSlice";
 import { arePicturesEqual } from "./copyMatching";
-import { extendHiddenGroups } from "./extendHiddenGroups";
 import type { KeptCopy } from "./keptCopy";
 import { createQueuedCopy, hasImage } from "./keptCopy";
 import { detachImage, fetchServerChecksum } from "./preserveImage";
@@ -108,7 +108,7 @@ export async function syncAllCopies(context: KeepContext, session: AccountSessio
   }
 
   await handleUnlistedCopies(context, session.userId, listedIds);
-  await extendHiddenGroups(context);
+  await extendHiddenGroups(context, null);
   await saveSyncTime(database, session.userId, ports.clock.getNow());
   await publishCopies(context);
 }
