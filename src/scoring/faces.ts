@@ -15,9 +15,8 @@ const ANCHORS_PER_ROW = 48;
 const VALUES_PER_ANCHOR = 16;
 
 const MIN_FACE_CONFIDENCE = 0.6;
-const MIN_CANDIDATE_CONFIDENCE = 0.2;
+const MIN_CANDIDATE_CONFIDENCE = 0.3;
 const MIN_CANDIDATE_LOGIT = Math.log(MIN_CANDIDATE_CONFIDENCE / (1 - MIN_CANDIDATE_CONFIDENCE));
-const MAX_ZOOM_PASS_COUNT = 2;
 /** Edge of a zoomed region as a multiple of the candidate's width. */
 const ZOOM_CONTEXT_RATIO = 6;
 
@@ -78,16 +77,13 @@ function isFace({ confidence }: Detection): boolean {
   return confidence >= MIN_FACE_CONFIDENCE;
 }
 
-/** Runs the detector on the whole frame and, if it finds no face, zoomed in on weak candidates. */
+/** Runs the detector on the whole frame and, if it finds no face, zoomed in on its best candidate. */
 export async function detectFaces(inference: Inference, canvas: Canvas): Promise<Region[]> {
   const frameEdge = Math.max(canvas.width, canvas.height);
   const frame = { left: 0, top: 0, width: frameEdge, height: frameEdge };
   const candidates = await detectInSquare(inference, canvas, frame);
-  if (candidates.some(isFace)) return candidates.filter(isFace);
+  if (candidates.length === 0 || candidates.some(isFace)) return candidates.filter(isFace);
 
-  for (const candidate of candidates.slice(0, MAX_ZOOM_PASS_COUNT)) {
-    const detections = await detectInSquare(inference, canvas, getZoomSquare(candidate, frameEdge));
-    if (detections.some(isFace)) return detections.filter(isFace);
-  }
-  return [];
+  const zoomSquare = getZoomSquare(candidates[0], frameEdge);
+  return (await detectInSquare(inference, canvas, zoomSquare)).filter(isFace);
 }

@@ -1,7 +1,7 @@
 /**
- * A signature is a format prefix, the aspect ratio, a chroma grid and a luma grid, with one
- * character for each value. Comparisons read the characters in place and exit early, because they
- * run on every read of a day. Differences are in levels; one level is 3 of 255.
+ * A signature is a format prefix, the aspect ratio, a chroma grid, a luma grid and its block
+ * means, with one character for each value. Comparisons read the characters in place and exit
+ * early, because they run on every read of a day. Differences are in levels of 3/255.
  */
 import { clamp, range, sumBy } from "es-toolkit";
 
@@ -19,7 +19,10 @@ const CHROMA_START = ASPECT_INDEX + 1;
 const CHROMA_ROW_LENGTH = 2 * CHROMA_GRID_EDGE;
 const LUMA_START = CHROMA_START + CHROMA_ROW_LENGTH * CHROMA_GRID_EDGE;
 const GRID_EDGE = LUMA_GRID_EDGE;
-const SIGNATURE_LENGTH = LUMA_START + GRID_EDGE ** 2;
+const BLOCK_EDGE = 4;
+const BLOCKS_PER_ROW = GRID_EDGE / BLOCK_EDGE;
+const BLOCKS_START = LUMA_START + GRID_EDGE ** 2;
+const SIGNATURE_LENGTH = BLOCKS_START + BLOCKS_PER_ROW ** 2;
 
 /** The most that re-encoding or resizing changes one cell. */
 const MAX_ENCODING_DIFFERENCE = 2;
@@ -28,6 +31,8 @@ const MAX_CAPTION_ROW_COUNT = 4;
 const MIN_CAPTION_COLUMN_COUNT = 10;
 const MAX_CAPTION_LUMA_RATIO = 0.92;
 
+/** Bounds on mean differences, which reject most pairs before the costlier gradient comparison. */
+const MAX_SHOT_BLOCK_DIFFERENCE = 9;
 const MAX_SHOT_CHROMA_DIFFERENCE = 2;
 /** Unrelated photos measure about 0.7, and one photo shifted by half a cell up to 0.4. */
 const MAX_SHOT_GRADIENT_DISTANCE = 0.43;
@@ -35,11 +40,26 @@ const MAX_SHOT_GRADIENT_DISTANCE = 0.43;
 const SHOT_SHIFTS = [0, -GRID_EDGE, GRID_EDGE].flatMap((shift) => [shift, shift - 1, shift + 1]);
 const GRADIENT_SPAN = 2;
 
+function computeBlockMeans(lumaGrid: Float32Array): Float32Array {
+  const means = new Float32Array(BLOCKS_PER_ROW ** 2);
+  lumaGrid.forEach((luma, index) => {
+    const blockRow = Math.floor(index / GRID_EDGE / BLOCK_EDGE);
+    const blockColumn = Math.floor((index % GRID_EDGE) / BLOCK_EDGE);
+    means[blockRow * BLOCKS_PER_ROW + blockColumn] += luma / BLOCK_EDGE ** 2;
+  });
+  return means;
+}
+
 export function createSignature(
   { lumaGrid, chromaGrid }: ImageFeatures,
   { width, height }: ImageSize,
 ): string {
-  const values = [width / (width + height), ...chromaGrid, ...lumaGrid];
+  const values = [
+    width / (width + height),
+    ...chromaGrid,
+    ...lumaGrid,
+    ...computeBlockMeans(lumaGrid),
+  ];
   const codes = values.map(
     (value) => MIN_CHARACTER_CODE + Math.round(clamp(value, 0, 1) * MAX_LEVEL),
   );
@@ -115,11 +135,10 @@ export function isSamePicture(first: string, second: string): boolean {
   );
 }
 
-function measureChromaDifference(first: string, second: string): number {
+function measureMeanDifference(first: string, second: string, start: number, end: number): number {
   let total = 0;
-  for (let index = CHROMA_START; index < LUMA_START; index += 1)
-    total += getDifference(first, second, index);
-  return total / (LUMA_START - CHROMA_START);
+  for (let index = start; index < end; index += 1) total += getDifference(first, second, index);
+  return total / (end - start);
 }
 
 /** Returns a value from 0 to 1. Gradients ignore exposure and the bright sky that photos share. */
@@ -152,7 +171,9 @@ function measureGradientDistance(first: string, second: string, shift: number): 
 export function isSameShot(first: string, second: string): boolean {
   return (
     areComparable(first, second) &&
-    measureChromaDifference(first, second) <= MAX_SHOT_CHROMA_DIFFERENCE &&
+    measureMeanDifference(first, second, BLOCKS_START, SIGNATURE_LENGTH) <=
+      MAX_SHOT_BLOCK_DIFFERENCE &&
+    measureMeanDifference(first, second, CHROMA_START, LUMA_START) <= MAX_SHOT_CHROMA_DIFFERENCE &&
     SHOT_SHIFTS.some(
       (shift) => measureGradientDistance(first, second, shift) <= MAX_SHOT_GRADIENT_DISTANCE,
     ) &&
