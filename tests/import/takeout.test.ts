@@ -1,4 +1,5 @@
 import { mapKeys } from "es-toolkit";
+import sharp from "sharp";
 import { describe, expect, test } from "vitest";
 
 import { encodePhotoFile } from "../support/photoFiles";
@@ -258,6 +259,14 @@ describe("metadata", () => {
     expect(photos).toMatchObject([
       { takenAt: "2021-07-04T20:30:00+02:00", coordinates: { latitude: expect.closeTo(48.85) } },
     ]);
+  });
+
+  test("without a sidecar, a camera that writes only DateTime gives the time", async () => {
+    const exif = { IFD0: { DateTime: "2021:07:04 18:30:00" }, IFD2: { ExposureTime: "1/100" } };
+    const { photos } = await importYear({
+      "IMG_1.jpg": await sharp(firstImage).withExif(exif).toBuffer(),
+    });
+    expect(photos).toMatchObject([{ takenAt: FIRST_TIME }]);
   });
 
   test("without a sidecar or EXIF, the file name gives the day", async () => {

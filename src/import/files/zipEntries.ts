@@ -39,13 +39,6 @@ function parseDosTimeAsUtc(dosDateTime: number): number {
   );
 }
 
-async function readZipEntry(zipEntry: FileEntry): Promise<Uint8Array> {
-  const bytes = await zipEntry.getData(new Uint8ArrayWriter(), { checkCrc32: true });
-  // A read attaches the parsed local header, which would stay in memory until the import ends.
-  zipEntry.localDirectory = undefined;
-  return bytes;
-}
-
 async function readZipHeader(zipEntry: FileEntry): Promise<Uint8Array> {
   const streamReader = zipEntry.createReadable().getReader();
   const { value: firstChunk = new Uint8Array() } = await streamReader.read();
@@ -62,7 +55,7 @@ function toExportEntry(zipEntry: FileEntry, zipPath: string): ExportEntry {
     byteCount: zipEntry.uncompressedSize,
     crc32: zipEntry.crc32 ?? null,
     zipTimeMs: parseDosTimeAsUtc(Number(zipEntry.rawLastModDate)),
-    readBytes: () => readZipEntry(zipEntry),
+    readBytes: () => zipEntry.getData(new Uint8ArrayWriter(), { checkCrc32: true }),
     readHeader: () => readZipHeader(zipEntry),
   };
 }
@@ -71,6 +64,8 @@ export function createZipReader(file: PickedFile): ZipReader<PickedFile> {
   return new ZipReader(new PickedFileReader(file), {
     useWebWorkers: false,
     useCompressionStream: false,
+    // This check retains every entry that has been read.
+    checkOverlappingEntry: false,
     // Names never become paths, so one name with ".." need not fail the whole zip.
     filenameValidation: "tolerant",
   });

@@ -5,6 +5,7 @@ import { imageDimensionsFromData } from "image-dimensions";
 
 import type { ImageSize } from "../../ports/imageEncoder";
 import type { PhotoMetadata } from "../../ports/photoLibrary";
+import { selectExifDateTime } from "../../time/parseTime";
 
 /** The formats that both platforms display. Each is also a file extension. */
 const SUPPORTED_FORMATS: readonly string[] = ["jpeg", "png", "webp", "gif", "heic", "avif"];
@@ -24,9 +25,22 @@ function readTags(bytes: Uint8Array): ExpandedTags {
     includeTags: {
       file: true,
       gps: true,
-      exif: ["Orientation", "DateTimeOriginal", "OffsetTimeOriginal", "UserComment"],
+      exif: [
+        "Orientation",
+        "DateTimeOriginal",
+        "DateTimeDigitized",
+        "DateTime",
+        "ExposureTime",
+        "OffsetTimeOriginal",
+        "UserComment",
+      ],
     },
   });
+}
+
+/** In a damaged file, a text tag can have any type. */
+function getTagText(tag: { description: unknown } | undefined): string {
+  return String(tag?.description ?? "");
 }
 
 function isTransposed(format: string, tags: ExpandedTags | null): boolean {
@@ -55,8 +69,13 @@ export function readImageInfo(bytes: Uint8Array): ImageInfo | null {
     format,
     uprightSize: isTransposed(format, tags) ? { width: height, height: width } : { width, height },
     metadata: {
-      exifDateTime: String(exif?.DateTimeOriginal?.description ?? ""),
-      exifOffset: String(exif?.OffsetTimeOriginal?.description ?? ""),
+      exifDateTime: selectExifDateTime({
+        DateTimeOriginal: getTagText(exif?.DateTimeOriginal),
+        DateTimeDigitized: getTagText(exif?.DateTimeDigitized),
+        DateTime: getTagText(exif?.DateTime),
+        ExposureTime: exif?.ExposureTime,
+      }),
+      exifOffset: getTagText(exif?.OffsetTimeOriginal),
       latitude: gps?.Latitude ?? null,
       longitude: gps?.Longitude ?? null,
     },

@@ -13,7 +13,7 @@ import type { ImportSummary } from "../importSummary";
 import { countSkippedItem, createSummary } from "../importSummary";
 import { RESERVED_STORAGE_BYTE_COUNT } from "../limits";
 import { isSkipped } from "../readers/exportReader";
-import type { ScannedExport } from "../scanExport";
+import type { ScannedCandidate, ScannedExport } from "../scanExport";
 import type { ImportRun, StoredPhoto } from "./importPhoto";
 import { readCandidate, storeCandidate } from "./importPhoto";
 import { createItemRegistry } from "./itemRegistry";
@@ -30,6 +30,16 @@ export interface ImportControls {
 async function diagnoseFailure(error: unknown, fileStorage: FileStorage): Promise<ImportProblem> {
   const isFull = (await fileStorage.getAvailableByteCount()) < RESERVED_STORAGE_BYTE_COUNT;
   return toProblem(error, { kind: isFull ? "storageFull" : "saveFailed" });
+}
+
+/**
+ * Moves the candidates into a stack, so that each zip entry's 2 KB is freed once it is imported.
+ * Indexed ones pop first, because of two copies of one photo the dated one must be stored.
+ */
+function takeCandidates({ candidates }: ScannedExport): ScannedCandidate[] {
+  return partition(candidates.splice(0), ({ isIndexed }) => isIndexed)
+    .flat()
+    .reverse();
 }
 
 /**
@@ -71,13 +81,14 @@ export async function importExport(
   }
 
   async function storeCandidates(): Promise<void> {
-    // Of two copies of one photo, the one that an index dates must be stored.
-    const candidates = partition(scannedExport.candidates, ({ isIndexed }) => isIndexed).flat();
+    const stack = takeCandidates(scannedExport);
+    const itemCount = scannedExport.skippedItems.length + stack.length;
     let prefetchedImage: ReturnType<typeof readCandidate> | undefined;
-    for (const [index, candidate] of candidates.entries()) {
+    for (let candidate = stack.pop(); candidate !== undefined; candidate = stack.pop()) {
       const image = await (prefetchedImage ?? readCandidate(run, candidate));
       // The next file inflates while the ports hash and write this one.
-      prefetchedImage = candidates[index + 1] && readCandidate(run, candidates[index + 1]);
+      const nextCandidate = stack.at(-1);
+      prefetchedImage = nextCandidate && readCandidate(run, nextCandidate);
       const outcome = isSkipped(image) ? image : await storeCandidate(run, candidate, image);
 
       // A cancellation makes reads fail, and such a failure must not count as a skipped item.
@@ -89,7 +100,7 @@ export async function importExport(
         batch.push(outcome);
       }
       if (batch.length === COMMIT_BATCH_SIZE) await commitBatch();
-      onProgress(scannedExport.skippedItems.length + index + 1);
+      onProgress(itemCount - stack.length);
     }
   }
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../components/AppText";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 
 interface CardHeadingProps {
   overline: string;
@@ -11,10 +11,7 @@ interface CardHeadingProps {
 
 /** Each step replaces the focused button, so a screen reader is told the new title. */
 export function CardHeading({ overline, title }: CardHeadingProps): ReactNode {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
-
+  useAnnouncement(title);
   return (
     <View style={styles.heading}>
       <AppText variant="monoCapitals" color="supportingText">
