@@ -128,7 +128,7 @@ export function MemoryWidget(
         padding({ all: isSmall ? 12 : 16 }),
         frame({ maxWidth: Infinity, maxHeight: Infinity }),
         containerBackground(colors.page, "widget"),
-        widgetURL(memory ? memory.url : "perennial:///"),
+        widgetURL(memory ? memory.url : "perennial:///open"),
         accessibilityElement("ignore"),
         accessibilityLabel(memory ? memory.accessibilityLabel : message),
       ]}

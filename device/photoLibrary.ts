@@ -9,7 +9,9 @@ import { getSummary, listPhotoPage, listPhotosInRange } from "./photos/listing";
 
 /** Rejects without library access, so a revoked permission is never mistaken for a deletion. */
 async function isPhotoAbsent(libraryId: string): Promise<boolean> {
-  return !(await getAssetInfoAsync(libraryId, { shouldDownloadFromNetwork: false }));
+  const info = await getAssetInfoAsync(libraryId, { shouldDownloadFromNetwork: false });
+  // Android looks the id up among all files, and may have reused it for a video or a document.
+  return info?.mediaType !== "photo";
 }
 
 export function createPhotoLibrary(): PhotoLibrary {

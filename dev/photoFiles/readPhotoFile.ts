@@ -5,7 +5,7 @@ import sharp from "sharp";
 import type { ImageSize } from "../../src/ports/imageEncoder";
 import type { LibraryPhoto, PhotoMetadata } from "../../src/ports/photoLibrary";
 import { createCaptureTimeFromWallClock } from "../../src/time/captureTime";
-import { parseExifDateTime, parseUtcOffset } from "../../src/time/parseTime";
+import { parseExifDateTime, parseUtcOffset, selectExifDateTime } from "../../src/time/parseTime";
 import type { OffsetResolver } from "../../src/time/timeZone";
 
 export interface PhotoFileContent
@@ -23,16 +23,15 @@ async function readUprightSize(filePath: string): Promise<ImageSize> {
   return (await sharp(filePath).metadata()).autoOrient;
 }
 
-// EXIF DateTime is not consulted: it is the time of the last edit.
 function extractMetadata({ exif, xmp, gps }: ExpandedTags): PhotoMetadata {
   const xmpDateTime = (xmp?.DateTimeOriginal ?? xmp?.DateCreated)?.description;
-  const dateTimes = [
-    exif?.DateTimeOriginal?.description,
-    xmpDateTime,
-    exif?.DateTimeDigitized?.description,
-  ];
   return {
-    exifDateTime: dateTimes.find((text) => parseExifDateTime(text ?? null) !== null) ?? null,
+    exifDateTime: selectExifDateTime({
+      DateTimeOriginal: exif?.DateTimeOriginal?.description,
+      DateTimeDigitized: xmpDateTime ?? exif?.DateTimeDigitized?.description,
+      DateTime: exif?.DateTime?.description,
+      ExposureTime: exif?.ExposureTime,
+    }),
     exifOffset:
       exif?.OffsetTimeOriginal?.description ?? xmpDateTime?.match(XMP_OFFSET)?.[1] ?? null,
     latitude: gps?.Latitude ?? null,

@@ -1,3 +1,5 @@
+import { pick } from "es-toolkit";
+
 import type { LibraryPhoto, PhotoMetadata } from "../../src/ports/photoLibrary";
 import { parseInstant } from "./controllableClock";
 
@@ -58,9 +60,16 @@ export function createPhotoRecord(input: PhotoInput, serialNumber: number): Phot
 }
 
 export function toLibraryPhoto(record: PhotoRecord): LibraryPhoto {
-  const { libraryId, fileName, directoryPath, createdAt, width, height, hasScreenshotFlag } =
-    record;
-  return { libraryId, fileName, directoryPath, createdAt, width, height, hasScreenshotFlag };
+  return pick(record, [
+    "libraryId",
+    "fileName",
+    "directoryPath",
+    "createdAt",
+    "modifiedAt",
+    "width",
+    "height",
+    "hasScreenshotFlag",
+  ]);
 }
 
 export function toPhotoMetadata(record: PhotoRecord): PhotoMetadata {

@@ -2,6 +2,7 @@ import { Asset } from "expo-media-library";
 import type { AssetInfo } from "expo-media-library/legacy";
 import { getAssetInfoAsync } from "expo-media-library/legacy";
 
+import { selectExifDateTime } from "../../src/time/parseTime";
 import { getDirectoryPath, removeFileScheme } from "./listing";
 import type { PhotoReader } from "./photoReader";
 
@@ -38,17 +39,19 @@ export function createAndroidPhotoReader(): PhotoReader {
     async readPhoto(libraryId) {
       const asset = new Asset(getContentUri(libraryId));
       // getInfo rejects for a file that cannot be decoded, although a listing includes it.
-      const [shape, fileName, fileUri, createdAt] = await Promise.all([
+      const [shape, fileName, fileUri, createdAt, modifiedAt] = await Promise.all([
         asset.getShape(),
         asset.getFilename().catch(() => ""),
         asset.getUri(),
         asset.getCreationTime(),
+        asset.getModificationTime(),
       ]);
       return {
         libraryId,
         fileName,
         directoryPath: getDirectoryPath(decodeURIComponent(removeFileScheme(fileUri))),
         createdAt: createdAt ?? 0,
+        modifiedAt: modifiedAt ?? undefined,
         width: shape?.width ?? 0,
         height: shape?.height ?? 0,
         hasScreenshotFlag: false,
@@ -57,9 +60,8 @@ export function createAndroidPhotoReader(): PhotoReader {
 
     async readMetadata(libraryId) {
       const { exif, location } = await readExifAndLocation(libraryId);
-      const tags: { DateTimeOriginal?: string } = exif ?? {};
       return {
-        exifDateTime: tags.DateTimeOriginal ?? null,
+        exifDateTime: selectExifDateTime(exif ?? {}),
         // The library does not export OffsetTimeOriginal. MediaStore has already applied it to
         // `createdAt`, so the scan infers it from the difference to `exifDateTime`.
         exifOffset: null,

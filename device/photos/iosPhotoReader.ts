@@ -35,6 +35,7 @@ async function readUndatedPhoto(libraryId: string): Promise<LibraryPhoto> {
     fileName: await asset.getFilename().catch(() => ""),
     directoryPath: null,
     createdAt: null,
+    modifiedAt: (await asset.getModificationTime()) ?? undefined,
     width: await asset.getWidth(),
     height: await asset.getHeight(),
     hasScreenshotFlag: (await asset.getMediaSubtypes()).includes(MediaSubtype.SCREENSHOT),

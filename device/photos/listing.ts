@@ -33,6 +33,7 @@ function convertAsset(asset: ListedAsset): LibraryPhoto {
       ? getDirectoryPath(removeFileScheme(asset.uri))
       : null,
     createdAt: asset.creationTime ?? null,
+    modifiedAt: asset.modificationTime ?? undefined,
     // Android reports -1 for a file that it cannot decode.
     width: Math.max(asset.width, 0),
     height: Math.max(asset.height, 0),

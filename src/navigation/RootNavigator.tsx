@@ -42,6 +42,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="index" />
         <Stack.Screen name="calendar" options={overlayOptions} />
         <Stack.Screen name="memory/[id]" options={overlayOptions} />
+        <Stack.Screen name="open" options={{ ...overlayOptions, animation: "none" }} />
         <Stack.Screen name="share/[id]" options={overlayOptions} />
       </Stack>
     </>

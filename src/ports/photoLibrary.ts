@@ -11,6 +11,8 @@ export interface LibraryPhoto {
   directoryPath: string | null;
   /** Epoch milliseconds as the library reports them: possibly fractional, 0, implausible or null. */
   createdAt: number | null;
+  /** Changes when the photo or its location is edited. Absent if unknown. */
+  modifiedAt?: number;
   width: number;
   height: number;
   /** The iOS screenshot subtype. Always false on Android. */

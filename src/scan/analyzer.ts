@@ -26,6 +26,8 @@ import { tryReadPhoto } from "./tryReadPhoto";
 export interface Analyzer {
   /** Lists the unanalyzed assets that may belong to `date`, the likely ones first. */
   listCandidates(date: CalendarDate): Promise<UnanalyzedAsset[]>;
+  /** Tells whether scoring the asset has failed since the app was launched. */
+  hasFailedSinceLaunch(assetId: string): boolean;
   /** Stores the final capture time and location, and returns the capture date. */
   resolveMetadata(asset: UnanalyzedAsset): Promise<CalendarDate>;
   /** Resolves the metadata, then scores the asset if it belongs to `date`. Returns new scores. */
@@ -44,6 +46,7 @@ export function createAnalyzer(
   scorer: Scorer,
 ): Analyzer {
   const enqueueScoring = createSerialQueue();
+  const failedAssetIds = new Set<string>();
 
   async function computeScores(asset: UnanalyzedAsset): Promise<Scores> {
     const location = { id: asset.id, source: getSource(asset) };
@@ -57,8 +60,8 @@ export function createAnalyzer(
     const metadata = await tryReadPhoto(() => ports.photoLibrary.readMetadata(libraryId));
     if (metadata === null) return storedDate;
 
-    const captureTime =
-      resolveCaptureTime(asset, metadata, ports.clock.getUtcOffsetMinutes) ?? asset;
+    // The stored offset stands for the phone's zone, so that a second read after travel moves nothing.
+    const captureTime = resolveCaptureTime(asset, metadata, () => asset.utcOffsetMinutes) ?? asset;
     await saveMetadata(
       database,
       asset,
@@ -78,6 +81,7 @@ export function createAnalyzer(
 
   return {
     resolveMetadata,
+    hasFailedSinceLaunch: (assetId) => failedAssetIds.has(assetId),
 
     async listCandidates(date) {
       const assets = await listUnanalyzedAssets(
@@ -98,8 +102,12 @@ export function createAnalyzer(
       if (!asset.needsScores || !matchesDate(captureDate, date)) return null;
 
       const scores = await enqueueScoring(() => tryReadPhoto(() => computeScores(asset)));
-      if (scores === null) await saveScoringFailure(database, asset.id);
-      else await saveScores(database, asset.id, scores);
+      if (scores === null) {
+        failedAssetIds.add(asset.id);
+        await saveScoringFailure(database, asset.id);
+      } else {
+        await saveScores(database, asset.id, scores);
+      }
       events.emit("memoriesChanged", { monthDays: [getMonthDay(captureDate)] });
       return scores;
     },

@@ -4,6 +4,7 @@ import { listCachedPhotos } from "../db/repositories/libraryCache";
 import type { LibraryPhoto } from "../ports/photoLibrary";
 import type { ServiceContext } from "../services/serviceContext";
 import { isSamePhoto } from "./photoIdentity";
+import { tryReadPhoto } from "./tryReadPhoto";
 
 export interface IdRequest {
   photo: LibraryPhoto;
@@ -35,7 +36,7 @@ export async function assignAssetIds(
   const reservedIds = new Set(requests.map((request) => request.previousId));
 
   async function isStillInLibrary(cachedPhoto: CachedPhoto): Promise<boolean> {
-    const photo = await ports.photoLibrary.getPhoto(cachedPhoto.libraryId);
+    const photo = await tryReadPhoto(() => ports.photoLibrary.getPhoto(cachedPhoto.libraryId));
     return photo !== null && isSamePhoto(cachedPhoto, photo);
   }
 

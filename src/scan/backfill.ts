@@ -5,13 +5,28 @@ import { listDates } from "../time/calendarDate";
 import type { ScanGate } from "./scanGate";
 import type { Scanner } from "./scanner";
 
-/** Today and the 60 days that the reminder can cover. */
-const YEAR_COUNT_DAY_COUNT = 61;
-export const EAGER_DAY_COUNT = 21;
+/** Today and the week that the widget covers. */
+const REFRESHED_DAY_COUNT = 8;
+/** The days for which the reminder states a count. */
+const YEAR_COUNT_DAY_COUNT = 63;
+const EAGER_DAY_COUNT = 21;
 const YEAR_DAY_COUNT = 366;
 
 /** The idle time before each photo of a distant day, which keeps the processor mostly asleep. */
 export const THROTTLE_DELAY_MS = 1000;
+
+/** Does the least work that makes the widget and the reminder's counts current. */
+export async function prepareComingDays(
+  scanner: Scanner,
+  today: CalendarDate,
+  gate: ScanGate,
+): Promise<void> {
+  for (const [index, date] of listDates(today, YEAR_COUNT_DAY_COUNT).entries()) {
+    if ((await gate()) === "stop") return;
+    if (index < REFRESHED_DAY_COUNT) await scanner.refreshDay(date, gate);
+    await scanner.analyzeYearCount(date, gate);
+  }
+}
 
 /** Analyzes the cached days in the order that they will come up. */
 export async function runBackfill(
@@ -20,13 +35,8 @@ export async function runBackfill(
   gate: ScanGate,
 ): Promise<void> {
   const throttledGate: ScanGate = () => delay(THROTTLE_DELAY_MS).then(gate);
-  const dates = listDates(today, YEAR_DAY_COUNT);
-
-  for (const date of dates.slice(0, YEAR_COUNT_DAY_COUNT)) {
-    if ((await gate()) === "stop") return;
-    await scanner.analyzeYearCount(date, gate);
-  }
-  for (const [index, date] of dates.entries()) {
+  await prepareComingDays(scanner, today, gate);
+  for (const [index, date] of listDates(today, YEAR_DAY_COUNT).entries()) {
     const dayGate = index < EAGER_DAY_COUNT ? gate : throttledGate;
     if ((await dayGate()) === "stop") return;
     await scanner.analyzeDay(date, dayGate);

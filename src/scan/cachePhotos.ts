@@ -3,7 +3,11 @@ import { isNotNil, uniq, uniqBy } from "es-toolkit";
 import type { AssetRecord } from "../db/repositories/assets";
 import { saveAssets } from "../db/repositories/assets";
 import type { CachedPhoto } from "../db/repositories/libraryCache";
-import { listCachedPhotos, markPhotosListed } from "../db/repositories/libraryCache";
+import {
+  listCachedPhotos,
+  markPhotoModified,
+  markPhotosListed,
+} from "../db/repositories/libraryCache";
 import { parseCoordinates } from "../memories/asset";
 import { parseBurstId } from "../memories/bursts";
 import type { Clock } from "../ports/clock";
@@ -19,7 +23,7 @@ import { EMPTY_METADATA, resolveCaptureTime } from "./resolveCaptureTime";
 import { isScreenshot } from "./screenshot";
 import { tryReadPhoto } from "./tryReadPhoto";
 
-function isUpToDate(cachedPhoto: CachedPhoto, photo: LibraryPhoto): boolean {
+function canKeepRow(cachedPhoto: CachedPhoto, photo: LibraryPhoto): boolean {
   const needsDateRetry = cachedPhoto.monthDay === null && cachedPhoto.hasMetadata === 0;
   return (
     !needsDateRetry &&
@@ -45,6 +49,7 @@ function createRecord(
       kind: "library",
       libraryId: photo.libraryId,
       createdAt: normalizeCreatedAt(photo.createdAt),
+      modifiedAt: photo.modifiedAt,
       listingPass,
     },
     fileName: photo.fileName,
@@ -77,7 +82,12 @@ export async function cachePhotos(
   const changedMonthDays: (MonthDay | null)[] = [];
   for (const photo of uniqBy(photos, ({ libraryId }) => libraryId)) {
     const cachedPhoto = cachedByLibraryId.get(photo.libraryId);
-    if (cachedPhoto !== undefined && isUpToDate(cachedPhoto, photo)) continue;
+    if (cachedPhoto !== undefined && canKeepRow(cachedPhoto, photo)) {
+      const { libraryId, modifiedAt } = photo;
+      const isModified = modifiedAt !== undefined && modifiedAt !== cachedPhoto.modifiedAt;
+      if (isModified) await markPhotoModified(database, libraryId, modifiedAt);
+      continue;
+    }
 
     // Metadata is read lazily, except where it is the only source of a date.
     const metadata = isPlausibleInstant(photo.createdAt)

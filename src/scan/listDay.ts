@@ -29,9 +29,10 @@ export async function listDay(context: ServiceContext, date: CalendarDate): Prom
   const deletedAssetIds: string[] = [];
   for (const cachedPhoto of await listCachedPhotosOnDays(database, monthDays, getYear(date) - 1)) {
     if (listedIds.has(cachedPhoto.libraryId)) continue;
-    const photo = await photoLibrary.getPhoto(cachedPhoto.libraryId);
+    // A failed lookup proves nothing, so the row stays until the full listing decides.
+    const photo = await photoLibrary.getPhoto(cachedPhoto.libraryId).catch(() => undefined);
     if (photo === null) deletedAssetIds.push(cachedPhoto.id);
-    else remainingPhotos.push(photo);
+    else if (photo !== undefined) remainingPhotos.push(photo);
   }
   if (deletedAssetIds.length > 0) {
     await deleteAssets(database, deletedAssetIds);

@@ -8,6 +8,7 @@ import type { SerialQueue } from "../utils/serialQueue";
 import { cachePhotos } from "./cachePhotos";
 import { setScanProgress } from "./librarySlice";
 import type { ScanGate } from "./scanGate";
+import { OPEN_GATE } from "./scanGate";
 
 // Both platforms run the whole query again for each page, so small pages are quadratic.
 export const PAGE_SIZE = 2500;
@@ -19,9 +20,11 @@ const BATCH_SIZE = 500;
 const MAX_PASS_COUNT = 3;
 
 export interface ListingOptions {
-  gate: ScanGate;
+  gate?: ScanGate;
   /** Lists again even if the library reports the revision of the last finished pass. */
-  isForced: boolean;
+  isForced?: boolean;
+  /** Awaited after each page is cached. */
+  onPageListed?: () => Promise<void>;
 }
 
 function createNextPass(state: ListingState, revision: string): ListingState {
@@ -85,7 +88,7 @@ async function listNextPage(
 export async function listLibrary(
   context: ServiceContext,
   enqueueListing: SerialQueue,
-  { gate, isForced }: ListingOptions,
+  { gate = OPEN_GATE, isForced = false, onPageListed }: ListingOptions = {},
 ): Promise<void> {
   const { ports, database, store } = context;
   let state = await loadListingState(database);
@@ -109,6 +112,7 @@ export async function listLibrary(
     const nextState = await listNextPage(context, enqueueListing, state, gate);
     if (nextState === null) return;
     state = nextState;
+    await onPageListed?.();
   }
   store.dispatch(setScanProgress(null));
 }

@@ -22,22 +22,23 @@ export function deriveAssetId(photo: PhotoIdentity, captureTime: CaptureTime | n
   return `${seconds}-${size}-${hashString(photo.fileName.normalize().toLowerCase())}`;
 }
 
-function countDifferences(first: PhotoIdentity, second: PhotoIdentity): number {
+function hasSameDateAndSize(first: PhotoIdentity, second: PhotoIdentity): boolean {
   return (
-    Number(normalizeCreatedAt(first.createdAt) !== normalizeCreatedAt(second.createdAt)) +
-    Number(first.fileName !== second.fileName) +
-    Number(first.width !== second.width || first.height !== second.height)
+    normalizeCreatedAt(first.createdAt) === normalizeCreatedAt(second.createdAt) &&
+    first.width === second.width &&
+    first.height === second.height
   );
 }
 
 export function hasSameIdentity(first: PhotoIdentity, second: PhotoIdentity): boolean {
-  return countDifferences(first, second) === 0;
+  return first.fileName === second.fileName && hasSameDateAndSize(first, second);
 }
 
 /**
- * Compares two states of one library id. One difference is an edit: a new date, name or crop.
- * More differences mean that the library has reused the id for another photo.
+ * Compares two states of one library id. An edit keeps the file name, and a rename keeps the date
+ * and the size. Otherwise the library has reused the id for another photo.
  */
 export function isSamePhoto(first: PhotoIdentity, second: PhotoIdentity): boolean {
-  return countDifferences(first, second) <= 1;
+  const isRename = isPlausibleInstant(first.createdAt) && hasSameDateAndSize(first, second);
+  return first.fileName === second.fileName || isRename;
 }

@@ -4,7 +4,8 @@ import { loadListingState } from "../db/repositories/listingState";
 import type { Unsubscribe } from "../ports/subscription";
 import type { ServiceContext } from "../services/serviceContext";
 import { selectViewedDate } from "../time/dateSlice";
-import { runBackfill } from "./backfill";
+import { createCoalescedTask } from "../utils/coalescedTask";
+import { prepareComingDays, runBackfill } from "./backfill";
 import { canReadLibrary, setDayScanResult, setPhotoAccess, setScanProgress } from "./librarySlice";
 import type { ScanGate } from "./scanGate";
 import type { Scanner } from "./scanner";
@@ -31,6 +32,7 @@ export function createScanScheduler(
   let isStarted = false;
   let isForeground = true;
   let hasStartedBackfill = false;
+  let viewedDayScan = Promise.resolve();
 
   function cancelScan(): void {
     currentScanNumber += 1;
@@ -43,19 +45,26 @@ export function createScanScheduler(
   }
 
   async function scanRemainingDays(gate: ScanGate, isForced: boolean): Promise<void> {
-    if (!hasStartedBackfill) {
-      hasStartedBackfill = true;
-      const { completedRevision } = await loadListingState(database);
-      if (completedRevision !== null) await delay(BACKFILL_DELAY_MS);
+    const state = store.getState();
+    const { today } = state.date;
+    const { completedRevision } = await loadListingState(database);
+    const isFirstSinceLaunch = !hasStartedBackfill;
+    hasStartedBackfill = true;
+    if (completedRevision !== null && !isForced) {
+      if (isFirstSinceLaunch) await delay(BACKFILL_DELAY_MS);
+      // Any new photo starts a full listing, which on a large library can outlast the visit.
+      await prepareComingDays(scanner, today, gate);
     }
-    await scanner.scanLibrary({ gate, isForced });
-    if ((await gate()) === "stop") return;
-    // Only the full listing finds the viewed day's photos that have no library date.
-    await scanner.analyzeDay(selectViewedDate(store.getState()), gate);
-    await runBackfill(scanner, store.getState().date.today, gate);
+    await scanner.scanLibrary({
+      gate,
+      isForced,
+      // Only the full listing finds the viewed day's photos that have no library date.
+      onPageListed: () => scanner.analyzeDay(selectViewedDate(state), gate),
+    });
+    await runBackfill(scanner, today, gate);
   }
 
-  async function restartScan({ isForced } = { isForced: false }): Promise<void> {
+  async function scanViewedDay(isForced: boolean): Promise<void> {
     cancelScan();
     if (!isStarted || !isForeground) return;
     const gate = createGate();
@@ -80,6 +89,14 @@ export function createScanScheduler(
     }
   }
 
+  function restartScan({ isForced } = { isForced: false }): Promise<void> {
+    viewedDayScan = scanViewedDay(isForced);
+    return viewedDayScan;
+  }
+
+  // A cloud sync reports changes continuously, so a change never cancels the viewed day's scan.
+  const rescanAfterChange = createCoalescedTask(() => viewedDayScan.then(() => restartScan()));
+
   function subscribeToViewedDate(): Unsubscribe {
     let viewedDate = selectViewedDate(store.getState());
     return store.subscribe(() => {
@@ -99,18 +116,18 @@ export function createScanScheduler(
     },
 
     start() {
-      const handleChange = (): void => void restartScan();
+      const handleChange = (): void => void rescanAfterChange();
       const subscriptions = [
         subscribeToViewedDate(),
         ports.photoLibrary.subscribeToChanges(handleChange),
         ports.system.subscribeToForeground((isNowForeground) => {
           isForeground = isNowForeground;
-          handleChange();
+          void restartScan();
         }),
       ];
       events.on("assetsImported", handleChange);
       isStarted = true;
-      handleChange();
+      void restartScan();
 
       return () => {
         isStarted = false;

@@ -47,3 +47,20 @@ export function parseUtcOffset(text: string | null): number | null {
   const offsetMinutes = match[1] === "-" ? 0 - magnitude : magnitude;
   return isValidUtcOffset(offsetMinutes * MINUTE_MS) ? offsetMinutes : null;
 }
+
+export interface ExifDateTags {
+  DateTimeOriginal?: string;
+  DateTimeDigitized?: string;
+  DateTime?: string;
+  ExposureTime?: unknown;
+}
+
+/**
+ * Returns the tag that holds the capture time. DateTime is normally the time of the last edit, but
+ * some cameras write no other date; an exposure time shows that a camera wrote the tags.
+ */
+export function selectExifDateTime(tags: ExifDateTags): string | null {
+  const cameraDateTime = tags.ExposureTime ? tags.DateTime : undefined;
+  const texts = [tags.DateTimeOriginal, tags.DateTimeDigitized, cameraDateTime];
+  return texts.find((text) => parseExifDateTime(text ?? null) !== null) ?? null;
+}

@@ -57,7 +57,7 @@ function createContent(day: WidgetDay, savedImageNames: readonly string[]): Widg
     title: String(getYear(captureDate)),
     subtitle: yearsAgo,
     accessibilityLabel: `Photo from ${formatDate(captureDate)}, ${yearsAgo}`,
-    url: `perennial:///memory/${asset.id}?date=${day.date}`,
+    url: `perennial:///open?id=${asset.id}&date=${day.date}`,
   };
 }
 

@@ -127,3 +127,18 @@ test("a deep link to a memory closes onto Today", async ({ page }) => {
   await expect(getViewer(page)).toBeHidden();
   await expectYears(page, [2023, 2021]);
 });
+
+test("the widget's link opens its memory over Today", async ({ page, phone }) => {
+  const assetId = new URL(page.url()).pathname.replace("/memory/", "");
+  await phone.reopen(`/open?id=${assetId}&date=2027-01-08`);
+  await expect(getViewer(page).getByText("4 years ago")).toBeVisible();
+  await getButton(page, "Close").click();
+  await expect(page).toHaveURL(phone.getUrl("/"));
+});
+
+test("a viewer left open overnight closes on resume", async ({ page, phone }) => {
+  await phone.sendToBackground();
+  await phone.setTime("2027-01-09T08:00:00Z");
+  await phone.resume();
+  await expect(page).toHaveURL(phone.getUrl("/"));
+});

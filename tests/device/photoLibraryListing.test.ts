@@ -113,6 +113,13 @@ describe.each(PHONE_OSES)("getPhoto on %s", (os) => {
     expect(await createPhotoLibrary().getPhoto(id)).toBeNull();
   });
 
+  test("is null for an id that now belongs to a video", async () => {
+    systemLibrary.lookupError = new Error("No image has this id");
+    expect(
+      await createPhotoLibrary().getPhoto(addSystemPhoto({ mediaType: "video" }).id),
+    ).toBeNull();
+  });
+
   test("rejects if the lookup of an existing photo fails", async () => {
     systemLibrary.lookupError = new Error("Database is locked");
     await expect(createPhotoLibrary().getPhoto(addSystemPhoto().id)).rejects.toThrow(/locked/);

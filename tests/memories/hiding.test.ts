@@ -23,6 +23,14 @@ async function createAppWithHiddenPhoto(photos = PHOTOS) {
   return Object.assign(app, { groupId: await app.hidePhoto(photos[0].fileName) });
 }
 
+function swapLibraryIds(library) {
+  const [first, second] = library.listRecords();
+  library.replacePhotos([
+    { ...first, libraryId: second.libraryId },
+    { ...second, libraryId: first.libraryId },
+  ]);
+}
+
 describe("a hidden photo", () => {
   it("is listed among the hidden photos", async () => {
     const app = await createAppWithHiddenPhoto();
@@ -54,11 +62,7 @@ describe("a hidden photo", () => {
 
   it("stays hidden when a new phone swaps two library ids", async () => {
     const app = await createAppWithHiddenPhoto();
-    const [first, second] = app.library.listRecords();
-    app.library.replacePhotos([
-      { ...first, libraryId: second.libraryId },
-      { ...second, libraryId: first.libraryId },
-    ]);
+    swapLibraryIds(app.library);
     await app.scanAll();
     expect(await app.listShownFileNames()).toEqual(["b.jpg"]);
   });
@@ -72,9 +76,20 @@ describe("a hidden photo", () => {
     expect(await app.listShownFileNames()).toEqual(["c.jpg"]);
   });
 
+  it("is not confused with another chat image that gets its library id", async () => {
+    const app = await createAppWithHiddenPhoto([
+      { fileName: "IMG-20200108-WA0001.jpg" },
+      { fileName: "IMG-20220108-WA0007.jpg" },
+    ]);
+    swapLibraryIds(app.library);
+    await app.scanAll();
+    expect(await app.listShownFileNames()).toEqual(["IMG-20220108-WA0007.jpg"]);
+  });
+
   describe.each([
     ["re-dated", { takenAt: "2015-01-08T10:00:00Z" }],
     ["renamed", { fileName: "renamed.jpg" }],
+    ["cropped and re-dated", { width: 2000, takenAt: "2015-01-08T10:00:00Z" }],
     ["cropped", { width: 2000, height: 2000 }],
   ])("that is %s", (_name, changes) => {
     async function createAppWithEditedPhoto() {
@@ -102,6 +117,15 @@ describe("a hidden burst", () => {
   it.each([true, false])("shows no other frame with collapseBursts %s", async (collapseBursts) => {
     const app = await createAppWithHiddenPhoto(BURST);
     await app.services.settings.updateSettings({ collapseBursts });
+    expect(await app.listShownFileNames()).toEqual([]);
+  });
+
+  it("shows no frame found later, even after the hidden frame is deleted", async () => {
+    const app = await createAppWithHiddenPhoto(BURST.slice(0, 1));
+    app.library.addPhotos(BURST.slice(1));
+    await app.scanAll();
+    app.library.removePhoto(app.getLibraryId(BURST[0].fileName));
+    await app.scanAll();
     expect(await app.listShownFileNames()).toEqual([]);
   });
 

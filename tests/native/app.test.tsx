@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import { Linking, RefreshControl } from "react-native";
 import { Presets } from "react-native-pulsar";
@@ -123,6 +123,17 @@ describe("Memory detail", () => {
 
   test("shows the tapped memory", async () => {
     await expectHeading("6 years ago");
+  });
+
+  test("a widget link replaces the open viewer", async () => {
+    await expectHeading("6 years ago");
+    const [, handleLink] = jest.mocked(Linking.addEventListener).mock.lastCall;
+    await act(() => handleLink({ url: "perennial:///open?id=missing&date=2027-01-08" }));
+    await expectHeading("4 years ago");
+    await pressButton("Close");
+    await waitFor(() =>
+      expect(screen.queryByLabelText("Memory", { includeHiddenElements: true })).toBeNull(),
+    );
   });
 
   test("Share photo passes a JPEG file to the share sheet", async () => {

@@ -20,7 +20,7 @@ const MEMORY = {
   title: "2021",
   subtitle: "6 years ago",
   accessibilityLabel: "Photo from 8 January 2021, 6 years ago",
-  url: "perennial:///memory/photo?date=2027-01-08",
+  url: "perennial:///open?id=photo&date=2027-01-08",
 };
 
 function flattenNodes(node: LayoutNode): LayoutNode[] {

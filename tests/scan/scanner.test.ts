@@ -65,6 +65,27 @@ describe("scanning a day", () => {
     expect(await app.listShownFileNames("2027-05-05")).toEqual(["2021.jpg"]);
   });
 
+  it("drops a location that was removed from a photo", async () => {
+    const app = await createScannedApp([
+      { ...PHOTOS[0], modifiedAt: 1, latitude: 48.85, longitude: 2.35 },
+    ]);
+    app.library.editPhoto(app.getLibraryId("2021.jpg"), {
+      modifiedAt: 2,
+      latitude: null,
+      longitude: null,
+    });
+    await app.services.scanner.scanDay(TODAY);
+    expect(await app.listMemories()).toMatchObject([{ asset: { coordinates: null } }]);
+  });
+
+  it("continues when the lookup of one cached photo fails", async () => {
+    const app = await createScannedApp([{ fileName: "IMG-20200108-WA0001.jpg" }]);
+    app.library.addPhoto(PHOTOS[0]);
+    vi.spyOn(app.library, "getPhoto").mockRejectedValue(new Error("Lookup failed"));
+    await app.services.scanner.scanDay(TODAY);
+    expect(await app.listShownFileNames()).toEqual(["2021.jpg", "IMG-20200108-WA0001.jpg"]);
+  });
+
   it("keeps a photo that has no library date", async () => {
     const app = await createScannedApp([{ fileName: "IMG-20200108-WA0001.jpg" }]);
     await app.services.scanner.scanDay(TODAY);
@@ -113,6 +134,14 @@ describe("an unreadable photo", () => {
     const app = await createScannedApp(photos);
     app.library.editPhoto(app.getLibraryId("2022.jpg"), { isUnreadable: false });
     await app.services.scanner.scanDay(TODAY);
+    expect(app.scoredFileNames).toEqual(["2021.jpg", "2022.jpg"]);
+  });
+
+  it("is tried again for the year count after a relaunch", async () => {
+    const app = await createScannedApp(photos);
+    app.library.editPhoto(app.getLibraryId("2022.jpg"), { isUnreadable: false });
+    await app.relaunch();
+    await app.services.scanner.analyzeYearCount(TODAY);
     expect(app.scoredFileNames).toEqual(["2021.jpg", "2022.jpg"]);
   });
 

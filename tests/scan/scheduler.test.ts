@@ -1,4 +1,4 @@
-import { range } from "es-toolkit";
+import { delay, range } from "es-toolkit";
 import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
 
 import { THROTTLE_DELAY_MS } from "../../src/scan/backfill";
@@ -86,6 +86,26 @@ describe("the scan scheduler", () => {
       void app.services.scanScheduler.restartScan({ isForced: true });
     await runEagerWork();
     expect(await app.listShownFileNames()).toEqual(["2022.jpg", "2021.jpg"]);
+  });
+
+  it("settles tomorrow's count while a later listing is still running", async () => {
+    const app = await startApp([]);
+    vi.spyOn(app.library, "listPhotoPage").mockReturnValue(new Promise(() => {}));
+    app.library.addPhoto(createPhoto("2022-01-09"));
+    await runEagerWork();
+    expect(await app.services.days.countYears("2027-01-09")).toBe(1);
+  });
+
+  it("shows today while the library reports changes continuously", async () => {
+    const app = await createScriptedApp({ photos: [TODAY_PHOTO] });
+    const { listPhotosInRange } = app.library;
+    vi.spyOn(app.library, "listPhotosInRange").mockImplementation((startMs, endMs) =>
+      delay(300).then(() => listPhotosInRange(startMs, endMs)),
+    );
+    app.startServices();
+    setInterval(app.library.emitChange, 100);
+    await runEagerWork();
+    expect(await app.listShownFileNames()).toEqual([TODAY_PHOTO.fileName]);
   });
 
   it("does not touch the library before access is given", async () => {

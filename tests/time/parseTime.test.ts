@@ -1,6 +1,11 @@
 import { describe, expect, it } from "vitest";
 
-import { parseExifDateTime, parseFileNameDate, parseUtcOffset } from "../../src/time/parseTime";
+import {
+  parseExifDateTime,
+  parseFileNameDate,
+  parseUtcOffset,
+  selectExifDateTime,
+} from "../../src/time/parseTime";
 
 function formatWallClock(time) {
   const text = new Date(time.wallClockMs).toISOString();
@@ -49,6 +54,18 @@ describe("parseExifDateTime", () => {
       expect(parseExifDateTime(text)).toBeNull();
     },
   );
+});
+
+describe("selectExifDateTime", () => {
+  const DateTime = "2022:01:12 07:30:14";
+
+  it("uses DateTime if a camera wrote no other date", () => {
+    expect(selectExifDateTime({ DateTime, ExposureTime: 0.008 })).toBe(DateTime);
+  });
+
+  it("ignores the DateTime that an editor wrote", () => {
+    expect(selectExifDateTime({ DateTime })).toBeNull();
+  });
 });
 
 describe("parseUtcOffset", () => {

@@ -24,7 +24,7 @@ test("a tap opens the memory on the date of its entry", async () => {
   const app = await createSyncedWidgetApp();
   const [{ asset }] = await app.listMemories("2027-01-09");
   expect(app.ports.widget.getTimeline()[1].content).toMatchObject({
-    url: `perennial:///memory/${asset.id}?date=2027-01-09`,
+    url: `perennial:///open?id=${asset.id}&date=2027-01-09`,
   });
 });
 

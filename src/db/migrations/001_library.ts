@@ -31,6 +31,7 @@ export const LIBRARY_MIGRATION: string = `
     has_scoring_failed INTEGER NOT NULL DEFAULT 0,
 
     library_created_at INTEGER,
+    library_modified_at REAL,
     listing_pass INTEGER,
     CHECK ((library_id IS NULL) <> (media_path IS NULL))
   );

@@ -11,7 +11,13 @@ import { getCaptureDate } from "../../time/captureTime";
 export interface AssetRecord {
   id: string;
   source:
-    | { kind: "library"; libraryId: string; createdAt: number | null; listingPass: number }
+    | {
+        kind: "library";
+        libraryId: string;
+        createdAt: number | null;
+        modifiedAt?: number;
+        listingPass: number;
+      }
     | { kind: "import"; mediaPath: StoragePath };
   fileName: string;
   width: number;
@@ -28,6 +34,7 @@ const COLUMNS: readonly string[] = [
   "id",
   "library_id",
   "library_created_at",
+  "library_modified_at",
   "listing_pass",
   "media_path",
   "file_name",
@@ -57,6 +64,7 @@ function toColumnValues(record: AssetRecord): SqlValue[] {
     record.id,
     isLibrary ? source.libraryId : null,
     isLibrary ? source.createdAt : null,
+    isLibrary ? (source.modifiedAt ?? null) : null,
     isLibrary ? source.listingPass : null,
     isLibrary ? null : source.mediaPath,
     record.fileName,

@@ -1,9 +1,11 @@
 import type { SqlConnection } from "../../ports/sqlConnection";
+import type { MonthDay } from "../../time/calendarDate";
 
 export interface HiddenItem {
   assetId: string;
   /** The id of the asset that the user hid. Its burst frames and duplicates share this value. */
   groupId: string;
+  hiddenAt: number;
 }
 
 export interface HiddenGroup {
@@ -12,6 +14,9 @@ export interface HiddenGroup {
   hidesBurst: boolean;
   hiddenAt: number;
 }
+
+const SELECT_HIDDEN_ITEMS =
+  "SELECT asset_id AS assetId, group_id AS groupId, hidden_at AS hiddenAt FROM hidden_items";
 
 export async function insertHiddenGroup(
   connection: SqlConnection,
@@ -39,7 +44,19 @@ export async function deleteHiddenGroup(
 /** Orders the most recently hidden group first, and in a group the asset that the user hid. */
 export function listHiddenItems(connection: SqlConnection): Promise<HiddenItem[]> {
   return connection.queryRows<HiddenItem>(
-    `SELECT asset_id AS assetId, group_id AS groupId FROM hidden_items
+    `${SELECT_HIDDEN_ITEMS}
      ORDER BY hidden_at DESC, asset_id = group_id DESC, asset_id`,
+  );
+}
+
+export function listHiddenItemsOnDays(
+  connection: SqlConnection,
+  monthDays: readonly MonthDay[],
+): Promise<HiddenItem[]> {
+  return connection.queryRows<HiddenItem>(
+    `${SELECT_HIDDEN_ITEMS} WHERE asset_id IN (
+       SELECT id FROM viewable_assets WHERE month_day IN (SELECT value FROM json_each(?))
+     )`,
+    [JSON.stringify(monthDays)],
   );
 }

@@ -7,6 +7,7 @@ export interface CachedPhoto {
   libraryId: string;
   fileName: string;
   createdAt: number | null;
+  modifiedAt: number | null;
   width: number;
   height: number;
   monthDay: MonthDay | null;
@@ -16,7 +17,8 @@ export interface CachedPhoto {
 
 const SELECT_CACHED_PHOTOS = `
   SELECT id, library_id AS libraryId, file_name AS fileName, library_created_at AS createdAt,
-    width, height, month_day AS monthDay, is_screenshot AS isScreenshot, has_metadata AS hasMetadata
+    library_modified_at AS modifiedAt, width, height, month_day AS monthDay,
+    is_screenshot AS isScreenshot, has_metadata AS hasMetadata
   FROM assets WHERE media_path IS NULL`;
 
 export function listCachedPhotos(
@@ -50,6 +52,18 @@ export async function markPhotosListed(
     `UPDATE assets SET listing_pass = ?
      WHERE library_id IN (SELECT value FROM json_each(?)) AND listing_pass < ?`,
     [passNumber, JSON.stringify(libraryIds), passNumber],
+  );
+}
+
+/** Makes the next analysis of the photo's day read its metadata again. */
+export async function markPhotoModified(
+  connection: SqlConnection,
+  libraryId: string,
+  modifiedAt: number,
+): Promise<void> {
+  await connection.runStatement(
+    "UPDATE assets SET library_modified_at = ?, has_metadata = 0 WHERE library_id = ?",
+    [modifiedAt, libraryId],
   );
 }
 

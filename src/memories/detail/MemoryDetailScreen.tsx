@@ -1,22 +1,20 @@
 import { useIsFocused, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 
 import { Screen } from "../../components/Screen";
 import { ErrorView, LoadingView } from "../../components/StatusViews";
-import { useAppSelector } from "../../hooks/useAppSelector";
 import { useGoBack } from "../../hooks/useGoBack";
 import { isCalendarDate } from "../../time/calendarDate";
 import { listMemories } from "../rules/selectDay";
 import { useDay } from "../useDay";
 import { useSurfacedMemories } from "../useSurfacedMemories";
 import { MemoryViewer } from "./MemoryViewer";
+import { useOpeningDate } from "./useOpeningDate";
 
 export function MemoryDetailScreen(): ReactNode {
   const parameters = useLocalSearchParams<{ id: string; date?: string }>();
-  const today = useAppSelector((state) => state.date.today);
-  // An open memory stays open across midnight.
-  const [openedOn] = useState(today);
+  const { openedOn, isOutdated } = useOpeningDate();
   const date =
     parameters.date !== undefined && isCalendarDate(parameters.date) ? parameters.date : openedOn;
   const { data: day, isError, refetch } = useDay(date);
@@ -25,12 +23,12 @@ export function MemoryDetailScreen(): ReactNode {
 
   const goBack = useGoBack();
   const isFocused = useIsFocused();
-  const isDayEmpty = day !== undefined && memories.length === 0;
+  const shouldClose = isOutdated || (day !== undefined && memories.length === 0);
   useEffect(() => {
-    if (isDayEmpty && isFocused) goBack();
-  }, [goBack, isDayEmpty, isFocused]);
+    if (shouldClose && isFocused) goBack();
+  }, [goBack, shouldClose, isFocused]);
 
-  if (isDayEmpty) return null;
+  if (shouldClose) return null;
   if (day === undefined) {
     return (
       <Screen title="Memory" isScrollable={false}>

@@ -52,7 +52,12 @@ export function addListener(listener: () => void) {
 
 function exportAsset(photo: SystemPhoto) {
   const { width, height } = getUprightSize(photo);
-  const fields = { id: photo.id, filename: photo.fileName, modificationTime: photo.modifiedAt };
+  const fields = {
+    id: photo.id,
+    filename: photo.fileName,
+    mediaType: photo.mediaType,
+    modificationTime: photo.modifiedAt,
+  };
   if (phone.os === "android") {
     return {
       ...fields,
