@@ -10,7 +10,7 @@ import { resetWidgets } from "../../device/doubles/expoWidgets";
 import type { PhoneOs } from "../../device/doubles/phone";
 import { setPhone } from "../../device/doubles/phone";
 import { resetSystemLibrary } from "../../device/doubles/systemLibrary";
-import { inferenceWorker } from "./workerInference";
+import { terminateInferenceWorker } from "./workerInference";
 
 // Pending timers, such as a query's five-minute garbage collection, would keep Jest from exiting.
 const timers: ReturnType<typeof setTimeout>[] = [];
@@ -49,7 +49,7 @@ afterEach(() => {
 });
 
 afterAll(async () => {
-  await inferenceWorker.terminate();
+  await terminateInferenceWorker();
   for (const timer of timers) clearTimeout(timer);
   closeDatabases();
   removeFileSystem();

@@ -7,8 +7,14 @@ import createEndpoint from "comlink/dist/umd/node-adapter";
 
 import type { Inference } from "../../../src/ports/inference";
 
-export const inferenceWorker = new Worker(path.join(__dirname, "inferenceWorker.js"));
+// Created on first use: Jest runs no `afterAll` in a file whose tests are all filtered out.
+let inferenceWorker: Worker | undefined;
+
+export async function terminateInferenceWorker() {
+  await inferenceWorker?.terminate();
+}
 
 export function createNodeInference() {
+  inferenceWorker ??= new Worker(path.join(__dirname, "inferenceWorker.js"));
   return wrap<Inference>(createEndpoint(inferenceWorker));
 }
