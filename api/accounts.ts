@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 256;
+const MAX_PASSWORD_LENGTH = 256;
 const MAX_EMAIL_LENGTH = 254;
 
 // The messages in this file are shown to users beside form fields.

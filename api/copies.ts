@@ -5,7 +5,7 @@ export const MAX_COPY_BYTES = 5 * 1024 * 1024;
 export const MAX_PAGE_SIZE = 500;
 const DEFAULT_PAGE_SIZE = 200;
 
-export const assetIdSchema = z.string().regex(/^[A-Za-z0-9_-]{1,128}$/);
+const assetIdSchema = z.string().regex(/^[A-Za-z0-9_-]{1,128}$/);
 /** Lowercase hexadecimal. */
 export const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
 const scoreSchema = z.number().min(0).max(1);
@@ -57,7 +57,7 @@ export const uploadReceiptSchema = z.object({ blobPath: z.string(), bytes: count
 /** The response to `GET /copies/{assetId}/verification`, computed from the bytes in storage. */
 export const copyVerificationSchema = z.object({ sha256: sha256Schema, bytes: countSchema });
 
-export const copySchema = z.object({
+const copySchema = z.object({
   assetId: assetIdSchema,
   ...uploadReceiptSchema.shape,
   sha256: sha256Schema,

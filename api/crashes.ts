@@ -9,7 +9,7 @@ const versionTextSchema = z.string().regex(/^[\w .()+-]{1,40}$/);
 const positionSchema = z.int32().nonnegative().nullable();
 
 /** A position in the app's single bundle, so a frame needs no file name. */
-export const stackFrameSchema = z.strictObject({
+const stackFrameSchema = z.strictObject({
   functionName: functionNameSchema.nullable(),
   line: positionSchema,
   column: positionSchema,

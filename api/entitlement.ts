@@ -3,7 +3,7 @@ import { z } from "zod";
 /** The product id of the yearly subscription, in both stores. */
 export const KEEP_PRODUCT_ID = "perennial.keep.yearly";
 
-export const storeSchema = z.enum(["apple", "google"]);
+const storeSchema = z.enum(["apple", "google"]);
 
 /** The body of `POST /entitlement`. */
 export const purchaseProofSchema = z.object({

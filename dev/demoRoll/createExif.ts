@@ -9,8 +9,9 @@ import type { DemoPhoto } from "./planDemoRoll";
 
 /** Formats the magnitude of `degrees` as EXIF rationals: degrees, minutes and seconds. */
 function formatAngle(degrees: number): string {
-  const minutes = Math.abs(degrees) * 60;
-  return `${Math.floor(minutes / 60)}/1 ${Math.floor(minutes % 60)}/1 ${Math.round((minutes % 1) * 60_000)}/1000`;
+  const milliarcseconds = Math.round(Math.abs(degrees) * 3_600_000);
+  const minutes = Math.floor(milliarcseconds / 60_000);
+  return `${Math.floor(minutes / 60)}/1 ${minutes % 60}/1 ${milliarcseconds % 60_000}/1000`;
 }
 
 export function createGpsTags({ latitude, longitude }: Coordinates): ExifDir {

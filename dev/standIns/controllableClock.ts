@@ -26,7 +26,6 @@ export interface ControllableClock extends Clock {
   setTime(instant: Instant): void;
   setTimeZone(timeZone: string): void;
   setUses24HourClock(uses24HourClock: boolean): void;
-  getPendingTimerCount(): number;
 }
 
 interface Timer {
@@ -101,7 +100,6 @@ export function createControllableClock(options: ClockOptions): ControllableCloc
     getUtcOffsetMinutes: (instantMs) => resolveOffset(instantMs),
     uses24HourClock: () => uses24HourClock,
     getFirstWeekday: () => 1,
-    getPendingTimerCount: () => timers.size,
 
     startTimer(callback, delayMs) {
       const timer = { dueAt: getNow() + delayMs, callback };

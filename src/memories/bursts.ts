@@ -1,5 +1,6 @@
 import { isSameShot } from "../scoring/signature";
 import type { Asset } from "./asset";
+import { compareByCaptureTime } from "./rules/rank";
 
 /** The longest pause between two tries at one shot. */
 const MAX_FRAME_GAP_MS = 15_000;
@@ -25,10 +26,6 @@ export function parseBurstId(fileName: string): string | null {
     if (match) return match[1];
   }
   return null;
-}
-
-function compareByTime(first: Asset, second: Asset): number {
-  return first.takenAt - second.takenAt || (first.id < second.id ? -1 : 1);
 }
 
 /** Likeness is measured against the first frame, so that a slow pan does not chain. */
@@ -59,7 +56,7 @@ function findExtendableRun(runs: readonly Asset[][], asset: Asset): Asset[] | nu
 export function findBursts(assets: readonly Asset[]): Asset[][] {
   const cameraBursts = new Map<string, Asset[]>();
   const runs: Asset[][] = [];
-  for (const asset of [...assets].sort(compareByTime)) {
+  for (const asset of [...assets].sort(compareByCaptureTime)) {
     if (asset.burstId !== null) {
       const frames = cameraBursts.get(asset.burstId);
       if (frames) frames.push(asset);

@@ -5,7 +5,7 @@ import type { OffsetResolver } from "../time/timeZone";
 import { formatCount } from "../utils/formatQuantity";
 import { getTriggerInstant, parseReminderTime } from "./reminderTime";
 
-export const NOTIFICATION_TITLE = "On this day";
+const NOTIFICATION_TITLE = "On this day";
 
 /** The body of the last scheduled notification, which is delivered only if the app stays closed. */
 export const FINAL_NOTIFICATION_BODY = "Open Perennial to keep your daily reminder coming";

@@ -19,7 +19,7 @@ import { createNotificationScheduler } from "./notificationScheduler";
 import { createYearCountCache } from "./yearCountCache";
 
 /** iOS keeps at most 64 pending notifications for an app. */
-export const SCHEDULED_DAY_COUNT = 64;
+const SCHEDULED_DAY_COUNT = 64;
 
 /** A scan reports a change per photo; the changes within this interval share one sync. */
 export const SYNC_DELAY_MS = 500;

@@ -10,7 +10,7 @@ import { createShareFile } from "./shareFiles";
 export const SHARE_JPEG_QUALITY = 0.92;
 
 /** A 48-megapixel photo keeps its size. */
-export const MAX_SHARED_LONG_EDGE = 8192;
+const MAX_SHARED_LONG_EDGE = 8192;
 
 type ShareContext = Pick<CoreServices, "ports" | "images">;
 
@@ -19,7 +19,7 @@ export interface CanvasPhoto extends ImageSize {
   year: number;
 }
 
-export class OfflinePhotoError extends Error {
+class OfflinePhotoError extends Error {
   override name = "OfflinePhotoError";
 }
 

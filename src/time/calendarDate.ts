@@ -8,6 +8,10 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+export function toEpochSecond(instantMs: number): number {
+  return Math.floor(instantMs / 1000);
+}
+
 export function padTwoDigits(value: number): string {
   return value < 10 ? `0${value}` : String(value);
 }

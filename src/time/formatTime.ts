@@ -24,7 +24,7 @@ export const MONTH_NAMES: readonly string[] = [
   "December",
 ];
 
-export const WEEKDAY_NAMES: readonly string[] = [
+const WEEKDAY_NAMES: readonly string[] = [
   "Sunday",
   "Monday",
   "Tuesday",
@@ -45,7 +45,7 @@ export function formatDate(date: CalendarDate): string {
 }
 
 /** "Friday" */
-export function formatWeekday(date: CalendarDate): string {
+function formatWeekday(date: CalendarDate): string {
   return WEEKDAY_NAMES[new Date(getUtcMidnight(date)).getUTCDay()];
 }
 

@@ -4,7 +4,7 @@ import type { Widget } from "../ports/widget";
 import type { CoreServices } from "../services/coreServices";
 
 // WidgetKit rejects large images, and renders all entries in one process that is limited to 30 MB.
-export const WIDGET_IMAGE_LONG_EDGE = 640;
+const WIDGET_IMAGE_LONG_EDGE = 640;
 
 /** An asset keeps its id when it is cropped or rotated, so the name includes its size. */
 export function getWidgetImageName({ id, width, height }: Asset): string {

@@ -5,6 +5,7 @@ import { crc32 } from "node:zlib";
 
 import sharp from "sharp";
 
+import { createGpsTags } from "../../dev/demoRoll/createExif";
 import { formatExifTime } from "../../dev/standIns/photoRecord";
 import { drawScene } from "./drawImages";
 
@@ -27,12 +28,6 @@ export interface PhotoFileSpec {
 
 const START_OF_SCAN_MARKER = Buffer.from([0xff, 0xda]);
 
-function formatDegrees(degrees: number) {
-  const milliseconds = Math.round(Math.abs(degrees) * 3_600_000);
-  const minutes = Math.floor(milliseconds / 60_000);
-  return `${Math.floor(minutes / 60)}/1 ${minutes % 60}/1 ${milliseconds % 60_000}/1000`;
-}
-
 function createExifTags({ takenAt, isScreenshot }: PhotoFileSpec) {
   const time = takenAt === undefined ? null : formatExifTime(takenAt);
   return {
@@ -42,21 +37,14 @@ function createExifTags({ takenAt, isScreenshot }: PhotoFileSpec) {
   };
 }
 
-function createGpsTags({ latitude, longitude }: PhotoFileSpec): Record<string, string> {
-  if (latitude === undefined || longitude === undefined) return {};
-  return {
-    GPSLatitude: formatDegrees(latitude),
-    GPSLatitudeRef: latitude < 0 ? "S" : "N",
-    GPSLongitude: formatDegrees(longitude),
-    GPSLongitudeRef: longitude < 0 ? "W" : "E",
-  };
-}
-
 /** Returns a JPEG with the EXIF that `spec` describes. */
 export async function encodePhotoFile(spec: PhotoFileSpec): Promise<Buffer> {
+  const { latitude, longitude } = spec;
+  const hasCoordinates = latitude !== undefined && longitude !== undefined;
+  const gpsTags = hasCoordinates ? createGpsTags({ latitude, longitude }) : {};
   const jpeg = await sharp(await (spec.image ?? drawScene(crc32(spec.fileName))))
     .withMetadata({ orientation: spec.orientation ?? 1 })
-    .withExif({ IFD2: createExifTags(spec), IFD3: createGpsTags(spec) })
+    .withExif({ IFD2: createExifTags(spec), IFD3: gpsTags })
     .jpeg({ quality: 90 })
     .toBuffer();
   return spec.isCorrupt ? jpeg.subarray(0, jpeg.lastIndexOf(START_OF_SCAN_MARKER)) : jpeg;

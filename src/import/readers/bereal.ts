@@ -2,6 +2,7 @@ import { isNotNil } from "es-toolkit";
 import { z } from "zod";
 
 import type { Coordinates } from "../../memories/asset";
+import { toEpochSecond } from "../../time/calendarDate";
 import type { EntryLookup } from "../files/entryLookup";
 import { readJson } from "../files/exportEntry";
 import { getMediaTypeFromName } from "../files/mediaType";
@@ -69,7 +70,7 @@ async function readTimeZone({ indexes, lookup }: ReaderInput): Promise<string | 
 }
 
 function getMomentId({ time, backPath }: Moment): string {
-  return `${Math.floor(time.instantMs / 1000)} ${getReferenceName(backPath).toLowerCase()}`;
+  return `${toEpochSecond(time.instantMs)} ${getReferenceName(backPath).toLowerCase()}`;
 }
 
 /** Merges the listings of one moment in memories.json and posts.json. */

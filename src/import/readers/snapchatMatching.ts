@@ -2,7 +2,7 @@ import { isEqual, minBy } from "es-toolkit";
 
 import type { Coordinates } from "../../memories/asset";
 import type { CalendarDate } from "../../time/calendarDate";
-import { toCalendarDate } from "../../time/calendarDate";
+import { toCalendarDate, toEpochSecond } from "../../time/calendarDate";
 import type { ExportEntry } from "../files/exportEntry";
 import type { MediaType } from "../files/mediaType";
 import { groupByKey } from "../groupByKey";
@@ -79,7 +79,7 @@ function createIdFinder(rows: readonly MemoryRow[]): RowFinder {
 
 /** Finds the rows of the file's type that are `offsetsSeconds` after its entry time. */
 function createTimeFinder(rows: readonly MemoryRow[], offsetsSeconds: number[]): RowFinder {
-  const rowsBySecond = groupByKey(rows, (row) => Math.floor(row.instantMs / 1000));
+  const rowsBySecond = groupByKey(rows, (row) => toEpochSecond(row.instantMs));
   return (file) => {
     const zipTimeMs = getTrustedZipTime(file);
     if (zipTimeMs === null) return [];

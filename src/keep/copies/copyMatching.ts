@@ -3,13 +3,10 @@ import type { CopyMetadata } from "../../../api/copies";
 import type { Asset } from "../../memories/asset";
 import type { ImageSize } from "../../ports/imageEncoder";
 import { isSamePicture } from "../../scoring/signature";
+import { toEpochSecond } from "../../time/calendarDate";
 import type { CopyImage, CopyWithImage } from "./keptCopy";
 
 type Picture = Pick<CopyMetadata, "scores" | "original">;
-
-export function toEpochSecond(instantMs: number): number {
-  return Math.floor(instantMs / 1000);
-}
 
 /** Platforms disagree on whether the reported size includes the rotation. */
 function hasSameSize(first: ImageSize, second: ImageSize): boolean {

@@ -1,7 +1,7 @@
 import type { CopyMetadata } from "../../../api/copies";
 import { MINUTE_MS } from "../../time/calendarDate";
 
-export const MAX_ATTEMPT_COUNT = 5;
+const MAX_ATTEMPT_COUNT = 5;
 export const MAX_RETRY_DELAY_MS = 30 * MINUTE_MS;
 const FIRST_RETRY_DELAYS_MS: readonly number[] = [MINUTE_MS, 5 * MINUTE_MS];
 

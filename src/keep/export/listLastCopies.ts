@@ -5,7 +5,8 @@ import { listCandidateOriginalIds, listViewableCopies } from "../../db/repositor
 import { listAssetsById } from "../../db/repositories/viewableAssets";
 import type { Asset } from "../../memories/asset";
 import { canReadLibrary } from "../../scan/librarySlice";
-import { holdsPictureOf, toEpochSecond } from "../copies/copyMatching";
+import { toEpochSecond } from "../../time/calendarDate";
+import { holdsPictureOf } from "../copies/copyMatching";
 import type { CopyWithImage } from "../copies/keptCopy";
 import { hasImage } from "../copies/keptCopy";
 import type { KeepContext } from "../keepContext";

@@ -1,11 +1,12 @@
 import { isSamePicture } from "../../scoring/signature";
+import { toEpochSecond } from "../../time/calendarDate";
 import type { Asset } from "../asset";
 
 // Bounds the signature comparisons per asset, so that a day of 1,500 photos stays linear.
 const NEIGHBOR_COUNT = 40;
 
 function isSameSecond(first: Asset, second: Asset): boolean {
-  return Math.floor(first.takenAt / 1000) === Math.floor(second.takenAt / 1000);
+  return toEpochSecond(first.takenAt) === toEpochSecond(second.takenAt);
 }
 
 /** Likeness alone cannot tell a duplicate from the next frame of a burst; the origin can. */

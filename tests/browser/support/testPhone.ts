@@ -125,13 +125,6 @@ export class TestPhone {
     return this.page.evaluate(() => window.simulatedPhone.ports.photoLibrary.listRecords());
   }
 
-  /** Sets the photos that limited access exposes. */
-  async selectPhotos(fileNames: readonly string[]) {
-    await this.updateSettings({
-      selectedIds: fileNames.map((fileName) => this.getLibraryId(fileName)),
-    });
-  }
-
   /** As on a phone, the app notices a new access, zone or hour format when it resumes. */
   async updateSettings(changes: Partial<PhoneSettings>) {
     await this.page.evaluate((value) => window.simulatedPhone.updateSettings(value), changes);

@@ -29,13 +29,4 @@ export function setAppState(state: "active" | "inactive" | "background") {
   for (const listener of appStateListeners) listener(state);
 }
 
-export const openedUrls: string[] = [];
-
-export const Linking = {
-  async openURL(url: string) {
-    openedUrls.push(url);
-  },
-  async openSettings() {
-    openedUrls.push("app-settings:");
-  },
-};
+export const Linking = { openSettings: async () => {} };

@@ -8,6 +8,7 @@ import { createMemoryPhotoLibrary } from "../../../dev/standIns/memoryPhotoLibra
 import { createMemoryStorage } from "../../../dev/standIns/memoryStorage";
 import type { PhotoInput } from "../../../dev/standIns/photoRecord";
 import { createSwitchableNetwork } from "../../../dev/standIns/switchableNetwork";
+import { computeSha256 } from "../../../server/src/sha256";
 import { listMemories } from "../../../src/memories/rules/selectDay";
 import type { Ports } from "../../../src/ports";
 import type { StoragePath } from "../../../src/ports/fileStorage";
@@ -18,7 +19,7 @@ import { createMemoryFileStorage } from "./memoryFileStorage";
 import type { Picture } from "./pictures";
 import { decodePicture, encodePicture, pictureScorer } from "./pictures";
 import { SimulatedProcess } from "./simulatedProcess";
-import { computeSha256, SimulatedServer } from "./simulatedServer";
+import { SimulatedServer } from "./simulatedServer";
 
 /** Each picture is from today's date in a year of its own. */
 export function createPhoto(picture: Picture, overrides: PhotoInput = {}): PhotoInput {

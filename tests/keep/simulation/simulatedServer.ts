@@ -1,11 +1,10 @@
-import { createHash } from "node:crypto";
-
 import { mapValues, sortBy, sumBy } from "es-toolkit";
 
 import type { Copy } from "../../../api/copies";
 import { KEEP_PRODUCT_ID } from "../../../api/entitlement";
 import type { ErrorCode } from "../../../api/errors";
 import { ERROR_STATUS_CODES } from "../../../api/errors";
+import { computeSha256 } from "../../../server/src/sha256";
 import type { StoragePath } from "../../../src/ports/fileStorage";
 import type { AccountClient } from "../../../src/ports/keepBackend";
 import { BackendError } from "../../../src/ports/keepBackend";
@@ -20,10 +19,6 @@ export interface ServerAccount {
 /** "timeout" fails the request at once, and applies it at `applyTimedOutRequests`. */
 export type Fault = ErrorCode | "lost-reply" | "timeout";
 export type Route = keyof AccountClient;
-
-export function computeSha256(bytes: Uint8Array) {
-  return createHash("sha256").update(bytes).digest("hex");
-}
 
 function createError(code: ErrorCode) {
   return new BackendError(ERROR_STATUS_CODES[code], code);

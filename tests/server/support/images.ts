@@ -2,6 +2,8 @@ import { createHash } from "node:crypto";
 
 import sharp from "sharp";
 
+import { computeSha256 } from "../../../server/src/sha256";
+
 export interface TestImage {
   bytes: Buffer;
   width: number;
@@ -22,5 +24,5 @@ export async function createJpeg(seed = "default", width = 96, height = 64): Pro
 }
 
 export function getSha256({ bytes }: { bytes: Buffer }) {
-  return createHash("sha256").update(bytes).digest("hex");
+  return computeSha256(bytes);
 }
