@@ -24,7 +24,7 @@ export const newPasswordSchema = z
 /** The body of `POST /auth/register`. */
 export const registrationSchema = z.object({ email: emailSchema, password: newPasswordSchema });
 
-/** The body of `POST /auth/login`. It has no minimum length, so raising that locks nobody out. */
+/** The body of `POST /auth/login`. Omits `MIN_PASSWORD_LENGTH`, so older passwords stay valid. */
 export const credentialsSchema = z.object({
   email: emailSchema,
   password: z

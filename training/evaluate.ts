@@ -31,7 +31,7 @@ function selectClasses(photos: ScoredPhoto[], ...photoClasses: PhotoClass[]): Sc
   return photos.filter((photo) => photoClasses.includes(photo.photoClass));
 }
 
-function formatCount(outcomes: boolean[]): string {
+function formatFraction(outcomes: boolean[]): string {
   return `${outcomes.filter(Boolean).length}/${outcomes.length}`;
 }
 
@@ -42,7 +42,7 @@ function reportRate(name: string, outcomes: boolean[], baseline: string, target:
   }
   const value = (100 * outcomes.filter(Boolean).length) / outcomes.length;
   reportAbsolute({
-    name: `${name} (${formatCount(outcomes)})`,
+    name: `${name} (${formatFraction(outcomes)})`,
     value,
     unit: "%",
     baseline,
@@ -81,7 +81,7 @@ function reportClutter(photos: ScoredPhoto[]): void {
       screens,
       "frame-filling screens": frameFilling,
       memories,
-    }).map(([name, group]) => `${name} ${formatCount(applyFilter(group, strictness))}`);
+    }).map(([name, group]) => `${name} ${formatFraction(applyFilter(group, strictness))}`);
     console.log(`  Left out at ${strictness}: ${counts.join(", ")}`);
   }
 }

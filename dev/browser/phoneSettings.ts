@@ -58,7 +58,7 @@ export function loadPhoneSettings(): PhoneSettingsStore {
     updateSettings(changes) {
       Object.assign(overrides, changes);
       localStorage.setItem(PHONE_SETTINGS_KEY, JSON.stringify(overrides));
-      listeners.notify(changes);
+      listeners.emitChange(changes);
     },
   };
 }

@@ -41,7 +41,7 @@ export interface DevHost {
   close(): Promise<void>;
 }
 
-/** The host serves personal photos, so other sites and rebound DNS names get no answer. */
+/** The host serves personal photos, so other sites and rebound DNS names are rejected. */
 async function rejectForeignRequest(request: FastifyRequest, reply: FastifyReply): Promise<void> {
   const ownOrigin = `http://${request.host}`;
   const { origin = ownOrigin } = request.headers;

@@ -7,7 +7,7 @@ import { createCaptureTimeFromWallClock } from "../../src/time/captureTime";
 import { parseExifDateTime } from "../../src/time/parseTime";
 import { CheckboxField, PanelSection, SelectField } from "./Fields";
 import type { SectionProps } from "./phoneSnapshot";
-import { changeWhileAway, formatLocalTime } from "./phoneSnapshot";
+import { applyChangeInBackground, formatLocalTime } from "./phoneSnapshot";
 
 const TIME_ZONES: readonly string[] = ["UTC", ...Intl.supportedValuesOf("timeZone")];
 
@@ -16,7 +16,7 @@ export function ClockSection({ phone, snapshot }: SectionProps): ReactNode {
   const [draftTime, setDraftTime] = useState<string | null>(null);
 
   function setTime(instantMs: number): void {
-    changeWhileAway(phone, () => phone.setTime(instantMs));
+    applyChangeInBackground(phone, () => phone.setTime(instantMs));
   }
 
   function editTime(text: string): void {
@@ -49,13 +49,15 @@ export function ClockSection({ phone, snapshot }: SectionProps): ReactNode {
         label="Time zone"
         value={snapshot.timeZone}
         options={uniq([...TIME_ZONES, snapshot.timeZone])}
-        onChange={(timeZone) => changeWhileAway(phone, () => phone.updateSettings({ timeZone }))}
+        onChange={(timeZone) =>
+          applyChangeInBackground(phone, () => phone.updateSettings({ timeZone }))
+        }
       />
       <CheckboxField
         label="24-hour clock"
         isChecked={snapshot.uses24HourClock}
         onChange={(uses24HourClock) =>
-          changeWhileAway(phone, () => phone.updateSettings({ uses24HourClock }))
+          applyChangeInBackground(phone, () => phone.updateSettings({ uses24HourClock }))
         }
       />
     </PanelSection>

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { formatCount } from "../../src/utils/formatQuantity";
 import { CheckboxField, PanelSection, SelectField } from "./Fields";
 import type { SectionProps } from "./phoneSnapshot";
-import { changeWhileAway } from "./phoneSnapshot";
+import { applyChangeInBackground } from "./phoneSnapshot";
 
 export function PhotosSection({ phone, snapshot }: SectionProps): ReactNode {
   const rescan = useMutation({ mutationFn: () => phone.ports.photoLibrary.reloadPhotos() });
@@ -14,7 +14,9 @@ export function PhotosSection({ phone, snapshot }: SectionProps): ReactNode {
         label="Photo access"
         value={snapshot.access}
         options={["undetermined", "full", "limited", "denied"]}
-        onChange={(access) => changeWhileAway(phone, () => phone.updateSettings({ access }))}
+        onChange={(access) =>
+          applyChangeInBackground(phone, () => phone.updateSettings({ access }))
+        }
       />
       <SelectField
         label="Answer to the prompt"
@@ -27,7 +29,7 @@ export function PhotosSection({ phone, snapshot }: SectionProps): ReactNode {
         value={snapshot.libraryFault}
         options={["none", "stalled-backfill", "stalled", "failing"]}
         onChange={(libraryFault) =>
-          changeWhileAway(phone, () => phone.updateSettings({ libraryFault }))
+          applyChangeInBackground(phone, () => phone.updateSettings({ libraryFault }))
         }
       />
       <CheckboxField

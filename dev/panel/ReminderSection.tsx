@@ -5,7 +5,7 @@ import type { ReminderNotification } from "../../src/ports/reminder";
 import { formatTimeOfDay } from "../../src/time/formatTime";
 import { PanelSection, SelectField } from "./Fields";
 import type { SectionProps } from "./phoneSnapshot";
-import { changeWhileAway, POLL_INTERVAL_MS } from "./phoneSnapshot";
+import { applyChangeInBackground, POLL_INTERVAL_MS } from "./phoneSnapshot";
 
 function formatNotification({ date, hour, minute, body }: ReminderNotification): string {
   return `${date} ${formatTimeOfDay(hour, minute, true)} · ${body}`;
@@ -32,7 +32,7 @@ export function ReminderSection({ phone, snapshot }: SectionProps): ReactNode {
         value={permission}
         options={["undetermined", "granted", "denied"]}
         onChange={(nextPermission) =>
-          changeWhileAway(phone, () => reminder.setPermission(nextPermission))
+          applyChangeInBackground(phone, () => reminder.setPermission(nextPermission))
         }
       />
       <p>

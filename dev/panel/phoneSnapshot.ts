@@ -42,7 +42,7 @@ export function takeSnapshot({ ports, getSettings }: SimulatedPhone): PhoneSnaps
 }
 
 /** Sends the app to the background around `applyChange`, as a visit to the system settings does. */
-export function changeWhileAway({ ports }: SimulatedPhone, applyChange: () => void): void {
+export function applyChangeInBackground({ ports }: SimulatedPhone, applyChange: () => void): void {
   const wasForeground = ports.system.isForeground();
   ports.system.setForeground(false);
   applyChange();

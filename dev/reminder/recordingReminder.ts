@@ -18,8 +18,8 @@ interface ReminderRecording {
 export interface RecordingReminder extends Reminder {
   /** Changes the permission, as the system settings do. */
   setPermission(permission: NotificationPermission): void;
-  /** Sets the answer to the system prompt. The default is "granted". */
-  setPromptAnswer(answer: "granted" | "denied"): void;
+  /** Sets the response to the system prompt. The default is "granted". */
+  setPromptResponse(response: "granted" | "denied"): void;
   getPromptCount(): number;
   /** Ordered by trigger time. */
   listPendingNotifications(): ReminderNotification[];
@@ -37,7 +37,7 @@ export function createRecordingReminder(
   let recording: ReminderRecording = storedJson
     ? JSON.parse(storedJson)
     : { permission: "undetermined", pending: [], delivered: [] };
-  let promptAnswer: "granted" | "denied" = "granted";
+  let promptResponse: "granted" | "denied" = "granted";
   let promptCount = 0;
   const tapListeners = new Set<() => void>();
 
@@ -68,15 +68,17 @@ export function createRecordingReminder(
     async requestPermission() {
       if (recording.permission !== "undetermined") return recording.permission;
       promptCount += 1;
-      updateRecording({ permission: promptAnswer });
-      return promptAnswer;
+      updateRecording({ permission: promptResponse });
+      return promptResponse;
     },
 
     async scheduleNotification(notification) {
-      const others = listPendingNotifications().filter(({ date }) => date !== notification.date);
+      const otherNotifications = listPendingNotifications().filter(
+        ({ date }) => date !== notification.date,
+      );
       // Both platforms drop a notification whose trigger time has passed.
       const added = notification.triggerAt > clock.getNow() ? [notification] : [];
-      updateRecording({ pending: sortBy([...others, ...added], ["triggerAt"]) });
+      updateRecording({ pending: sortBy([...otherNotifications, ...added], ["triggerAt"]) });
     },
 
     async cancelNotification(cancelledDate) {
@@ -94,8 +96,8 @@ export function createRecordingReminder(
       updateRecording({ permission });
     },
 
-    setPromptAnswer(answer) {
-      promptAnswer = answer;
+    setPromptResponse(response) {
+      promptResponse = response;
     },
 
     listDeliveredNotifications() {

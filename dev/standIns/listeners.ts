@@ -4,7 +4,7 @@ import type { Unsubscribe } from "../../src/ports/subscription";
 
 export interface Listeners<Value> {
   subscribe(listener: (value: Value) => void): Unsubscribe;
-  notify(value: Value): void;
+  emitChange(value: Value): void;
 }
 
 export function createListeners<Value = void>(): Listeners<Value> {
@@ -14,6 +14,6 @@ export function createListeners<Value = void>(): Listeners<Value> {
       emitter.on("change", listener);
       return () => emitter.off("change", listener);
     },
-    notify: (value) => emitter.emit("change", value),
+    emitChange: (value) => emitter.emit("change", value),
   };
 }

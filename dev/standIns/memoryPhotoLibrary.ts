@@ -64,7 +64,7 @@ export function createMemoryPhotoLibrary({
 
   function emitChange(): void {
     index = null;
-    listeners.notify();
+    listeners.emitChange();
   }
 
   function insertRecord(input: PhotoInput): PhotoRecord {

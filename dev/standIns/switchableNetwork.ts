@@ -14,7 +14,7 @@ export function createSwitchableNetwork(isInitiallyConnected: boolean = true): S
     setConnected(nextValue) {
       if (nextValue === isConnected) return;
       isConnected = nextValue;
-      listeners.notify(isConnected);
+      listeners.emitChange(isConnected);
     },
   };
 }

@@ -22,7 +22,7 @@ export function createSwitchableSystem(): SwitchableSystem {
     setForeground(nextValue) {
       if (nextValue === isForeground) return;
       isForeground = nextValue;
-      listeners.notify(isForeground);
+      listeners.emitChange(isForeground);
     },
   };
 }

@@ -2,7 +2,7 @@ import type { Color } from "./paint";
 import { createVerticalGradient } from "./paint";
 import type { Scene } from "./scene";
 import { SQUARE } from "./scene";
-import { fillBox, fillCanvas, fillCircle, fillPath, placeGroup, repeatElements } from "./svg";
+import { fillBox, fillCanvas, fillCircle, fillPath, transformGroup, repeatElements } from "./svg";
 
 const PRINT_BOX = [-300, -360, 600, 720] as const;
 const PICTURE_BOX = [-252, -312, 504, 524] as const;
@@ -17,9 +17,11 @@ function drawFlower(petalColor: Color, discColor: Color, leafColor: Color): stri
   const leaf = fillPath("M0 0C0 -84 62 -132 164 -130C160 -44 100 4 0 0Z", leafColor);
   return [
     fillBox([-12, 0, 24, 212], leafColor),
-    placeGroup({ x: 4, y: 186 }, [leaf]),
-    placeGroup({ x: -4, y: 186, isMirrored: true }, [leaf]),
-    repeatElements(7, (index) => placeGroup({ x: 0, y: -56, rotation: (index - 3) * 32 }, [petal])),
+    transformGroup({ x: 4, y: 186 }, [leaf]),
+    transformGroup({ x: -4, y: 186, isMirrored: true }, [leaf]),
+    repeatElements(7, (index) =>
+      transformGroup({ x: 0, y: -56, rotation: (index - 3) * 32 }, [petal]),
+    ),
     fillCircle([0, -56], 72, discColor),
   ].join("");
 }
@@ -29,7 +31,7 @@ function drawShadow(): string {
 }
 
 function drawPrint(scale: number): string {
-  return placeGroup({ x: 500, y: 500, scale, rotation: PRINT_ROTATION }, [
+  return transformGroup({ x: 500, y: 500, scale, rotation: PRINT_ROTATION }, [
     drawShadow(),
     fillBox(PRINT_BOX, "#ffffff", 8),
     fillBox(PICTURE_BOX, createVerticalGradient(-312, 212, ["#dc4a2b", "#ea6a34", "#f79c4a"])),
@@ -40,9 +42,9 @@ function drawPrint(scale: number): string {
 /** Android tints these icons and reads only their alpha channel. */
 function drawPrintSilhouette(scale: number): string {
   const frame = "M-310 -370H310V370H-310ZM-252 -312V212H252V-312Z";
-  return placeGroup({ x: 500, y: 500, scale, rotation: PRINT_ROTATION }, [
+  return transformGroup({ x: 500, y: 500, scale, rotation: PRINT_ROTATION }, [
     fillPath(frame, "#ffffff"),
-    placeGroup({ x: 0, y: 2 }, [drawFlower("#ffffff", "#ffffff", "#ffffff")]),
+    transformGroup({ x: 0, y: 2 }, [drawFlower("#ffffff", "#ffffff", "#ffffff")]),
   ]);
 }
 

@@ -76,7 +76,7 @@ export function drawGlow(
   return fillEllipse(center, radius, radius * heightRatio, createRadialGradient(colors));
 }
 
-export function placeGroup(
+export function transformGroup(
   { x, y, scale = 1, rotation = 0, isMirrored = false }: Placement,
   layers: readonly string[],
 ): string {

@@ -88,7 +88,7 @@ export function parseConfig(environment: Variables): Config {
     return null;
   }
 
-  // A partial S3 configuration is an error: a fallback would scatter images over local disks.
+  // A partial S3 configuration is an error: a fallback would split images across local disks.
   const isS3Selected = Object.keys(s3Schema.shape).some((name) => name in variables);
   return {
     ...parseVariables(coreSchema, variables),

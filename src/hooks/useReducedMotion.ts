@@ -2,7 +2,7 @@ import { useSyncExternalStore } from "react";
 import { AccessibilityInfo } from "react-native";
 import type { SingleTransition } from "react-native-ease";
 
-// Assumed on until the system answers, so that no animation starts against the user's setting.
+// Assumed on until the system query resolves, so that no animation starts against the user's setting.
 let isMotionReduced = true;
 const listeners = new Set<() => void>();
 

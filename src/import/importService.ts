@@ -138,17 +138,17 @@ export function createImportService(context: ServiceContext): ImportService {
   }
 
   /** Never rejects: the next import or launch tries again. */
-  function recoverQuietly(): Promise<void> {
+  function tryRecoverImports(): Promise<void> {
     return recoverImports(context).catch(noop);
   }
 
   return {
     start() {
-      void runExclusively(recoverQuietly);
+      void runExclusively(tryRecoverImports);
       return () => abortController.abort();
     },
     pickExport: (pickerKind) => runExclusively(() => pickExport(pickerKind)),
-    runImport: () => runExclusively(() => recoverQuietly().then(runImport)),
+    runImport: () => runExclusively(() => tryRecoverImports().then(runImport)),
     cancelImport: () => abortController.abort(),
     resetImport: () => runExclusively(resetImport),
     listImports: () => listImports(database),

@@ -6,9 +6,9 @@ import type { ImportSummary } from "./importSummary";
 
 export interface ExportPreview {
   formats: ExportFormat[];
-  /** Everything that the export lists, which ends up either imported or skipped. */
+  /** The items that the export lists, each of which is either imported or skipped. */
   itemCount: number;
-  /** The items that have a file and, going by its name, are not videos. */
+  /** The items that have a file without a video extension. */
   photoCount: number;
   photoByteCount: number;
   problems: ImportProblem[];

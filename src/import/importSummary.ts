@@ -7,10 +7,10 @@ export interface ImportSummary {
   importedCount: number;
   /** Of the imported photos, those that have only a day or a posting time. */
   approximateCount: number;
-  /** Of the imported photos, those that were already here and got their exact time and place. */
+  /** Of the imported photos, those that were already stored and received an exact time and place. */
   redatedCount: number;
   /** Of the imported photos, those whose caption or inset could not be drawn. */
-  lostOverlayCount: number;
+  omittedOverlayCount: number;
   skippedCount: number;
   skipCounts: Partial<Record<SkipReason, number>>;
   /** The labels of the first few items skipped for each reason. */
@@ -33,7 +33,7 @@ export function createSummary(
     importedCount: 0,
     approximateCount: 0,
     redatedCount: 0,
-    lostOverlayCount: 0,
+    omittedOverlayCount: 0,
     skippedCount: 0,
     skipCounts: {},
     skipExamples: {},

@@ -14,7 +14,7 @@ export const FORMAT_NAMES: Record<ExportFormat, string> = {
 };
 
 const SKIP_REASON_NAMES: Record<SkipReason, string> = {
-  alreadyHere: "Already here",
+  alreadyImported: "Already here",
   malformed: "Malformed",
   mediaMissing: "Media missing",
   video: "Video",
@@ -153,7 +153,7 @@ export function listSummaryDetails(summary: ImportSummary): SummaryDetail[] {
   const skipDetails = (Object.keys(SKIP_REASON_NAMES) as SkipReason[]).map((reason) => {
     const count = summary.skipCounts[reason] ?? 0;
     const labels = summary.skipExamples[reason] ?? [];
-    const needsExamples = reason !== "alreadyHere" && reason !== "video";
+    const needsExamples = reason !== "alreadyImported" && reason !== "video";
     const examples = labels.join(", ") + (count > labels.length ? " and more" : "");
     return {
       title: SKIP_REASON_NAMES[reason],
@@ -164,7 +164,7 @@ export function listSummaryDetails(summary: ImportSummary): SummaryDetail[] {
   const importDetails = [
     { title: "Imported with only a day or a posting time", count: summary.approximateCount },
     { title: "Given their exact time and place", count: summary.redatedCount },
-    { title: "Imported without a caption or selfie", count: summary.lostOverlayCount },
+    { title: "Imported without a caption or selfie", count: summary.omittedOverlayCount },
   ];
   return [...skipDetails, ...importDetails].filter((detail) => detail.count > 0);
 }
@@ -180,11 +180,11 @@ export function describeSummaryDetails(summary: ImportSummary): string[] {
 }
 
 /** Says whether the export is still needed. */
-export function getExportAdvice(summary: ImportSummary): string {
+export function getExportRetentionMessage(summary: ImportSummary): string {
   const isComplete =
     summary.problems.length === 0 &&
-    summary.lostOverlayCount === 0 &&
-    summary.skippedCount === (summary.skipCounts.alreadyHere ?? 0);
+    summary.omittedOverlayCount === 0 &&
+    summary.skippedCount === (summary.skipCounts.alreadyImported ?? 0);
   return isComplete
     ? "Each photo will appear on its day. Perennial has its own copies and no longer needs the export."
     : "Imported photos will appear on their day. Hold on to the export for anything that was left out.";

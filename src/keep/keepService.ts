@@ -100,22 +100,22 @@ export function createKeepService(core: CoreServices): KeepService {
     runPendingWork,
 
     start() {
-      const handleWakeUp = (): void => void runPendingWork();
+      const requestPendingWork = (): void => void runPendingWork();
       const handleHiddenChange = (): void => void processCopies();
       const tasks = [subscription, syncTask, enqueueTask, deletionTask, uploadTask];
       const subscriptions = [
         ...tasks.map((task) => task.start()),
-        ports.network.subscribeToChanges(handleWakeUp),
+        ports.network.subscribeToChanges(requestPendingWork),
       ];
       events.on("memoriesSurfaced", handleSurfaced);
       events.on("hiddenChanged", handleHiddenChange);
-      events.on("appResumed", handleWakeUp);
-      handleWakeUp();
+      events.on("appResumed", requestPendingWork);
+      requestPendingWork();
 
       return () => {
         events.off("memoriesSurfaced", handleSurfaced);
         events.off("hiddenChanged", handleHiddenChange);
-        events.off("appResumed", handleWakeUp);
+        events.off("appResumed", requestPendingWork);
         for (const unsubscribe of subscriptions) unsubscribe();
       };
     },

@@ -2,11 +2,11 @@ import { isSameShot } from "../scoring/signature";
 import type { Asset } from "./asset";
 import { compareByCaptureTime } from "./rules/rank";
 
-/** The longest pause between two tries at one shot. */
+/** The longest interval between two consecutive frames. */
 const MAX_FRAME_GAP_MS = 15_000;
 /** The longest time from the first frame of a burst to its last. */
 const MAX_BURST_DURATION_MS = 90_000;
-/** The latest runs that accept frames. With two, one stray shot does not split a burst. */
+/** The latest runs that accept frames. With two, one unrelated shot does not split a burst. */
 const OPEN_RUN_COUNT = 2;
 
 /** The first capture group of each pattern is common to all frames of one burst. */

@@ -60,19 +60,20 @@ async function selectCandidateInCountry(
   candidates: readonly Candidate[],
   { latitude, longitude }: Coordinates,
 ): Promise<Candidate | undefined> {
-  const best = selectCandidate(candidates);
-  if (best === undefined) return undefined;
+  const bestCandidate = selectCandidate(candidates);
+  if (bestCandidate === undefined) return undefined;
   const isNearBorder = candidates.some(
     ({ place, distanceKm }) =>
-      place.countryCode !== best.place.countryCode &&
-      distanceKm <= best.distanceKm + BORDER_MARGIN_KM,
+      place.countryCode !== bestCandidate.place.countryCode &&
+      distanceKm <= bestCandidate.distanceKm + BORDER_MARGIN_KM,
   );
-  if (!isNearBorder) return best;
+  if (!isNearBorder) return bestCandidate;
 
   const { iso1A2Code } = await import("@rapideditor/country-coder");
   const countryCode = iso1A2Code([longitude, latitude], { level: "territory" });
   return (
-    selectCandidate(candidates.filter(({ place }) => place.countryCode === countryCode)) ?? best
+    selectCandidate(candidates.filter(({ place }) => place.countryCode === countryCode)) ??
+    bestCandidate
   );
 }
 

@@ -8,7 +8,7 @@ import { useServices } from "../hooks/useServices";
 import { useUpdateSettings } from "../settings/useUpdateSettings";
 import { useReminderState } from "./useReminderState";
 
-const REFUSAL_TOAST_DURATION_MS = 8000;
+const DENIAL_TOAST_DURATION_MS = 8000;
 
 /** A card at the end of Today, from the first completed scan until the user answers it. */
 export function ReminderOffer(): ReactNode {
@@ -29,7 +29,7 @@ export function ReminderOffer(): ReactNode {
     showToast({
       message: "Notifications are off for Perennial",
       action: { label: "Open Settings", onPress: () => void ports.system.openSettings() },
-      durationMs: REFUSAL_TOAST_DURATION_MS,
+      durationMs: DENIAL_TOAST_DURATION_MS,
     });
   }
 

@@ -10,7 +10,7 @@ export interface ReminderState {
   status: "off" | "on" | "blocked";
   /** In the phone's 12- or 24-hour format. */
   formattedTime: string;
-  enableReminder: (onAnswer?: (permission: "granted" | "denied") => void) => void;
+  enableReminder: (onPermissionResult?: (permission: "granted" | "denied") => void) => void;
   disableReminder: () => void;
 }
 
@@ -48,7 +48,8 @@ export function useReminderState(): ReminderState {
   return {
     status: getStatus(),
     formattedTime: formatReminderTime(reminderTime, uses24HourClock),
-    enableReminder: (onAnswer) => enabling.mutate(undefined, { onSuccess: onAnswer }),
+    enableReminder: (onPermissionResult) =>
+      enabling.mutate(undefined, { onSuccess: onPermissionResult }),
     disableReminder: () => disabling.mutate(),
   };
 }

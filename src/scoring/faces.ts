@@ -9,9 +9,9 @@ interface Detection extends Region {
   confidence: number;
 }
 
-/** BlazeFace full range has one anchor at the centre of each cell of a square grid. */
+/** BlazeFace full range has one anchor at the center of each cell of a square grid. */
 const ANCHORS_PER_ROW = 48;
-/** A box as centre offset and size, then six key points. */
+/** A box as center offset and size, then six key points. */
 const VALUES_PER_ANCHOR = 16;
 
 const MIN_FACE_CONFIDENCE = 0.6;

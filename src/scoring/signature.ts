@@ -167,7 +167,7 @@ function measureGradientDistance(first: string, second: string, shift: number): 
   return difference / magnitude;
 }
 
-/** True for the signatures of two tries at one shot, despite hand shake, blur and small movements. */
+/** True for the signatures of two near-identical shots, despite hand shake, blur and small movements. */
 export function isSameShot(first: string, second: string): boolean {
   return (
     areComparable(first, second) &&

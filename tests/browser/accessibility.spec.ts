@@ -40,19 +40,19 @@ for (const { colorScheme, width, height, fontScale } of VARIANTS) {
     });
 
     test("Welcome and the empty Today are accessible", async ({ page, phone }) => {
-      await phone.launch({ fontScale, access: "undetermined", accessResponse: "denied" });
+      await phone.launchApp({ fontScale, access: "undetermined", accessResponse: "denied" });
       await expectAccessibleScreen(page, "Continue");
       await getButton(page, "Continue").click();
       await expectAccessibleScreen(page, "Open Settings");
       await phone.sendToBackground();
       await phone.updateSettings({ access: "limited" });
-      await phone.resume();
+      await phone.resumeApp();
       await expect(page.getByText("Nothing from this day yet")).toBeVisible();
       await expectAccessibleScreen(page, "Select more");
     });
 
     test("the daily screens and their settings are accessible", async ({ page, phone }) => {
-      await phone.launch({
+      await phone.launchApp({
         fontScale,
         photos: [
           { fileName: "scene.jpg", takenAt: "2023-01-08T09:00:00Z" },
@@ -81,7 +81,7 @@ for (const { colorScheme, width, height, fontScale } of VARIANTS) {
       await getButton(page, "Mute dates").click();
       await expectAccessibleScreen(page, "Choose a day");
 
-      await phone.reopen("/settings");
+      await phone.relaunchApp("/settings");
       await expectAccessibleScreen(page, "Privacy");
     });
   });

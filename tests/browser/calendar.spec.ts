@@ -16,7 +16,7 @@ const OTHER_DAY_PHOTO = { fileName: "other.jpg", takenAt: "2019-01-05T10:00:00Z"
 
 test.describe("other days", () => {
   test("the calendar marks only the days with memories", async ({ page, phone }) => {
-    await phone.launch({
+    await phone.launchApp({
       photos: [
         OTHER_DAY_PHOTO,
         { fileName: "s.jpg", takenAt: "2019-01-12T10:00:00Z", isScreenshot: true },
@@ -29,7 +29,7 @@ test.describe("other days", () => {
   });
 
   test("the calendar opens a marked day", async ({ page, phone }) => {
-    await phone.launch({ photos: [...TODAY_PHOTOS, OTHER_DAY_PHOTO] });
+    await phone.launchApp({ photos: [...TODAY_PHOTOS, OTHER_DAY_PHOTO] });
     await getButton(page, "Today, 8 January 2027").click();
     await getButton(page, "5 January 2027, has memories").click();
     await expect(getButton(page, "Tuesday, 5 January 2027")).toBeVisible();
@@ -38,7 +38,7 @@ test.describe("other days", () => {
 
   test.describe("after an empty day has pointed to the nearest one", () => {
     test.beforeEach(async ({ page, phone }) => {
-      await phone.launch({ photos: [OTHER_DAY_PHOTO] });
+      await phone.launchApp({ photos: [OTHER_DAY_PHOTO] });
       await getButton(page, "See 5 January").click();
       await expectYears(page, [2019]);
     });
@@ -49,7 +49,7 @@ test.describe("other days", () => {
     });
 
     test("the app reopens on today", async ({ page, phone }) => {
-      await phone.reopen();
+      await phone.relaunchApp();
       await expect(getButton(page, "Today, 8 January 2027")).toBeVisible();
     });
   });
@@ -57,7 +57,7 @@ test.describe("other days", () => {
 
 test.describe("muted dates", () => {
   test.beforeEach(async ({ page, phone }) => {
-    await phone.launch({ photos: TODAY_PHOTOS });
+    await phone.launchApp({ photos: TODAY_PHOTOS });
     await expectYears(page, [2026, 2025]);
   });
 
@@ -83,7 +83,7 @@ test.describe("muted dates", () => {
     await getButton(page, "8 January 2027, today").click();
     await getButton(page, "Mute 8 January, every year").click();
     await expect(getButton(page, /^Unmute/)).toBeVisible();
-    await phone.reopen();
+    await phone.relaunchApp();
     await expect(page.getByText("This day is muted")).toBeVisible();
   });
 

@@ -27,7 +27,7 @@ async function getPrintWidth(page) {
 }
 
 test.beforeEach(async ({ page, phone }) => {
-  await phone.launch({ photos });
+  await phone.launchApp({ photos });
   await expectYears(page, [2023, 2021]);
   await getPrints(getYearGroup(page, 2023)).click();
   await expect(
@@ -94,7 +94,7 @@ test("Undo works after the viewer has closed", async ({ page }) => {
   await expectYears(page, [2021]);
 });
 
-test("acceptance check 6: a hidden photo stays away after a rescan and is in the hidden list", async ({
+test("acceptance check 6: a hidden photo stays hidden after a rescan and is in the hidden list", async ({
   page,
   phone,
 }) => {
@@ -102,18 +102,18 @@ test("acceptance check 6: a hidden photo stays away after a rescan and is in the
   await expect(getButton(page, "Undo")).toBeVisible();
   await expect(getButton(page, "Undo")).toBeHidden();
   await phone.advanceTime(10_000);
-  await phone.reopen();
+  await phone.relaunchApp();
   // The new photo's group shows that the rescan has run.
   await phone.addPhotos([{ fileName: "new.jpg", takenAt: "2019-01-08T10:00:00Z" }]);
   await expectYears(page, [2021, 2019]);
-  await phone.reopen("/settings/hidden");
+  await phone.relaunchApp("/settings/hidden");
   await expect(page.getByRole("img", { name: /^Photo from 8 January 2023/ })).toBeVisible();
 });
 
-test("Unhide brings a hidden photo back", async ({ page, phone }) => {
+test("Unhide restores a hidden photo", async ({ page, phone }) => {
   await getButton(page, "Hide forever").click();
   await expect(getViewer(page).getByText("6 years ago")).toBeVisible();
-  await phone.reopen("/settings/hidden");
+  await phone.relaunchApp("/settings/hidden");
   await getButton(page, "Unhide").click();
   await expect(page.getByText("No hidden photos")).toBeVisible();
   await getButton(page, "Back").click();
@@ -130,7 +130,7 @@ test("a deep link to a memory closes onto Today", async ({ page }) => {
 
 test("the widget's link opens its memory over Today", async ({ page, phone }) => {
   const assetId = new URL(page.url()).pathname.replace("/memory/", "");
-  await phone.reopen(`/open?id=${assetId}&date=2027-01-08`);
+  await phone.relaunchApp(`/open?id=${assetId}&date=2027-01-08`);
   await expect(getViewer(page).getByText("4 years ago")).toBeVisible();
   await getButton(page, "Close").click();
   await expect(page).toHaveURL(phone.getUrl("/"));
@@ -139,6 +139,6 @@ test("the widget's link opens its memory over Today", async ({ page, phone }) =>
 test("a viewer left open overnight closes on resume", async ({ page, phone }) => {
   await phone.sendToBackground();
   await phone.setTime("2027-01-09T08:00:00Z");
-  await phone.resume();
+  await phone.resumeApp();
   await expect(page).toHaveURL(phone.getUrl("/"));
 });

@@ -21,7 +21,7 @@ function getYearHeading(page: Page, year: number) {
 }
 
 test("the panel shows the app at phone size", async ({ page, phone }) => {
-  await phone.launch({ photos, path: PANEL_PATH });
+  await phone.launchApp({ photos, path: PANEL_PATH });
   await expect(getYearHeading(page, 2021)).toBeVisible();
   expect(await page.getByTitle("Perennial").boundingBox()).toMatchObject({
     width: 390,
@@ -30,7 +30,7 @@ test("the panel shows the app at phone size", async ({ page, phone }) => {
 });
 
 test("a time set in the panel survives a reload", async ({ page, phone }) => {
-  await phone.launch({ photos, path: PANEL_PATH });
+  await phone.launchApp({ photos, path: PANEL_PATH });
   await page.getByLabel("Now").fill("2027-04-10T09:00");
   await expect(getYearHeading(page, 2015)).toBeVisible();
   await page.reload();
@@ -38,7 +38,7 @@ test("a time set in the panel survives a reload", async ({ page, phone }) => {
 });
 
 test("under limited access, Select more adds a photo", async ({ page, phone }) => {
-  await phone.launch({ photos, access: "denied", path: PANEL_PATH });
+  await phone.launchApp({ photos, access: "denied", path: PANEL_PATH });
   await page.getByLabel("Photo access").selectOption("limited");
   await getApp(page).getByRole("button", { name: "Select more" }).click();
   await expect(getYearHeading(page, 2021)).toBeHidden();
@@ -48,7 +48,7 @@ test("under limited access, Select more adds a photo", async ({ page, phone }) =
 });
 
 test("the panel sets the Keep server's faults", async ({ page, phone, keepServer }) => {
-  await phone.launch({ path: PANEL_PATH });
+  await phone.launchApp({ path: PANEL_PATH });
   await page.getByLabel("Failure").selectOption("server-error");
   await expect
     .poll(async () => (await fetch(keepServer.url + FAULTS_PATH)).json())
@@ -56,7 +56,7 @@ test("the panel sets the Keep server's faults", async ({ page, phone, keepServer
 });
 
 test("a reset erases the app's database", async ({ page, phone }) => {
-  await phone.launch({ photos, path: PANEL_PATH });
+  await phone.launchApp({ photos, path: PANEL_PATH });
   const declineButton = getApp(page).getByRole("button", { name: "No thanks" });
   await declineButton.click();
   await expect(declineButton).toBeHidden();
@@ -65,7 +65,7 @@ test("a reset erases the app's database", async ({ page, phone }) => {
 });
 
 test("a second tab takes the app over from the first", async ({ context, page, phone }) => {
-  await phone.launch({ photos, path: PANEL_PATH });
+  await phone.launchApp({ photos, path: PANEL_PATH });
   await expect(getYearHeading(page, 2021)).toBeVisible();
   const secondPage = await context.newPage();
   await secondPage.goto(phone.getUrl(PANEL_PATH));
@@ -74,22 +74,22 @@ test("a second tab takes the app over from the first", async ({ context, page, p
 });
 
 test("a change of Keep server signs the app out", async ({ page, phone }) => {
-  await phone.launch({ path: "/keep" });
+  await phone.launchApp({ path: "/keep" });
   await signIn(page, TEST_LOGINS.subscriber);
   const config = await page.evaluate(() => window.simulatedPhone.config);
   await page.route(phone.getUrl(HOST_PATHS.config), (route) =>
     route.fulfill({ json: { ...config, isKeepPersistent: true } }),
   );
-  await phone.reopen("/keep");
+  await phone.relaunchApp("/keep");
   await expect(page.getByRole("button", { name: "Subscribe" })).toBeVisible();
 });
 
 test("a stored file survives a reload", async ({ page, phone }) => {
-  await phone.launch();
+  await phone.launchApp();
   await page.evaluate(() =>
     window.simulatedPhone.ports.fileStorage.writeFile("documents/a", Uint8Array.of(1, 2)),
   );
-  await phone.reopen();
+  await phone.relaunchApp();
   const bytes = await page.evaluate(async () => [
     ...(await window.simulatedPhone.ports.fileStorage.readFile("documents/a")),
   ]);
@@ -101,9 +101,9 @@ test("fontScale multiplies the text size", async ({ page, phone }) => {
     page
       .getByText("Privacy", { exact: true })
       .evaluate((element) => Number.parseFloat(getComputedStyle(element).fontSize));
-  await phone.launch({ path: "/settings" });
+  await phone.launchApp({ path: "/settings" });
   const defaultFontSize = await getFontSize();
   await phone.updateSettings({ fontScale: 2 });
-  await phone.reopen("/settings");
+  await phone.relaunchApp("/settings");
   expect(await getFontSize()).toBe(2 * defaultFontSize);
 });

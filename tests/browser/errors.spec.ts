@@ -24,7 +24,7 @@ async function crashCalendar(page: Page) {
 
 test.describe("after a route has crashed", () => {
   test.beforeEach(async ({ page, phone }) => {
-    await phone.launch();
+    await phone.launchApp();
     await crashCalendar(page);
   });
 
@@ -88,7 +88,7 @@ test("a failed start can be retried", async ({ page, phone }) => {
       },
     });
   });
-  await phone.launch();
+  await phone.launchApp();
   await expect(page.getByRole("heading", { name: "Perennial couldn’t start" })).toBeVisible();
 
   await getButton(page, "Try again").click();

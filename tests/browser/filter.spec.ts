@@ -30,7 +30,7 @@ async function createBurst(frameCount: number) {
 }
 
 test("acceptance check 2: a screenshot is not shown at any strictness", async ({ page, phone }) => {
-  await phone.launch({ photos: [SCENE, SCREENSHOT] });
+  await phone.launchApp({ photos: [SCENE, SCREENSHOT] });
   for (const strictness of ["Relaxed", "Balanced", "Strict"]) {
     await selectStrictness(page, strictness);
     await expect(getButton(page, "1 left out")).toBeVisible();
@@ -39,7 +39,7 @@ test("acceptance check 2: a screenshot is not shown at any strictness", async ({
 });
 
 test("acceptance check 3: a burst of 8 frames shows one frame", async ({ page, phone }) => {
-  await phone.launch({ photos: await createBurst(8) });
+  await phone.launchApp({ photos: await createBurst(8) });
   await expect(getButton(page, "7 left out")).toBeVisible();
   await expect(getPrints(page)).toHaveCount(1);
 });
@@ -48,7 +48,7 @@ test("acceptance check 4: a receipt with docScore 0.75 shows under Relaxed and n
   page,
   phone,
 }) => {
-  await phone.launch({ photos: [SCENE, createReceipt()] });
+  await phone.launchApp({ photos: [SCENE, createReceipt()] });
   await expect(getButton(page, "1 left out")).toBeVisible();
   await page.evaluate(async () => {
     const connection = await window.simulatedPhone.ports.openSqlConnection();
@@ -66,7 +66,7 @@ test("acceptance check 5: the photo with a face comes first in its year", async 
   page,
   phone,
 }) => {
-  await phone.launch({
+  await phone.launchApp({
     photos: [
       SCENE,
       { fileName: "face.jpg", takenAt: "2023-01-08T18:00:00Z", image: drawPortrait(1) },
@@ -78,7 +78,7 @@ test("acceptance check 5: the photo with a face comes first in its year", async 
 });
 
 test("turning off Collapse bursts shows every frame", async ({ page, phone }) => {
-  await phone.launch({ photos: await createBurst(2) });
+  await phone.launchApp({ photos: await createBurst(2) });
   await expect(getButton(page, "1 left out")).toBeVisible();
   await openFilterSettings(page);
   await page.getByRole("switch", { name: "Collapse bursts" }).click();
@@ -87,7 +87,7 @@ test("turning off Collapse bursts shows every frame", async ({ page, phone }) =>
 });
 
 test("a strictness that the slider was dragged to persists", async ({ page, phone }) => {
-  await phone.launch({ path: "/settings/filter" });
+  await phone.launchApp({ path: "/settings/filter" });
   const { y } = await page.getByRole("radiogroup", { name: "Strictness" }).boundingBox();
   await dragFingers(page, [
     [
@@ -96,7 +96,7 @@ test("a strictness that the slider was dragged to persists", async ({ page, phon
     ],
   ]);
   await expect(page.getByRole("radio", { name: "Strict" })).toBeChecked();
-  await phone.reopen("/settings/filter");
+  await phone.relaunchApp("/settings/filter");
   await expect(page.getByRole("radio", { name: "Strict" })).toBeChecked();
 });
 
@@ -104,18 +104,18 @@ test("Left out shows a receipt with its reason and only counts a screenshot", as
   page,
   phone,
 }) => {
-  await phone.launch({ photos: [createReceipt(), SCREENSHOT] });
+  await phone.launchApp({ photos: [createReceipt(), SCREENSHOT] });
   await getButton(page, "2 left out").click();
   await expect(page.getByText("Looks like a receipt or document")).toBeVisible();
   await expect(page.getByText("1 screenshot left out.")).toBeVisible();
   await expect(page.getByRole("img", { name: /^Photo from/ })).toHaveCount(1);
 });
 
-test("This is a memory brings a photo back for good", async ({ page, phone }) => {
-  await phone.launch({ photos: [createReceipt()] });
+test("This is a memory restores a photo permanently", async ({ page, phone }) => {
+  await phone.launchApp({ photos: [createReceipt()] });
   await getButton(page, "1 left out").click();
   await getButton(page, "This is a memory").click();
   await expect(page.getByText("No photos to review")).toBeVisible();
-  await phone.reopen();
+  await phone.relaunchApp();
   await expectYears(page, [2021]);
 });

@@ -78,7 +78,7 @@ async function pauseAtSecondPhoto(page: Page) {
   return () => resume.evaluate((resolve) => resolve(undefined));
 }
 
-test.beforeEach(({ phone }) => phone.launch({ photos: [], path: "/import" }));
+test.beforeEach(({ phone }) => phone.launchApp({ photos: [], path: "/import" }));
 
 test("acceptance check 12: two of three items are imported, each at its exact time and place", async ({
   page,
@@ -124,7 +124,7 @@ test("a folder is imported, and the viewer says that its photo has only a postin
 
 test("a second import after a restart adds nothing", async ({ page, phone }) => {
   await importZip(page, await createSnapchatZip(), "2 imported, 1 skipped");
-  await phone.reopen("/import");
+  await phone.relaunchApp("/import");
   await importZip(page, await createSnapchatZip(), "0 imported, 3 skipped");
   await expect(page.getByText("Already here")).toBeVisible();
 });

@@ -16,7 +16,7 @@ for (const colorScheme of ["light", "dark"] as const) {
     test.use({ colorScheme });
 
     test("the offer and the account form pass axe", async ({ page, phone }) => {
-      await phone.launch({ path: "/keep" });
+      await phone.launchApp({ path: "/keep" });
       await expectAccessibleState(page, "$19.99 a year");
       await getButton(page, "Sign in").click();
       await expectAccessibleState(page, "Enter your password.");
@@ -25,7 +25,7 @@ for (const colorScheme of ["light", "dark"] as const) {
     });
 
     test("a subscriber's screens and dialogs pass axe", async ({ page, phone, keepServer }) => {
-      await phone.launch({ photos });
+      await phone.launchApp({ photos });
       await signInFromToday(page, await registerSubscriber(keepServer.url));
       await getPrints(page).click();
       await getButton(page, "Delete original").click();
@@ -33,7 +33,7 @@ for (const colorScheme of ["light", "dark"] as const) {
       await getDialogButton(page, "Delete the original?", "Delete original").click();
       await expectAccessibleState(page, "Shown from your kept copy.");
 
-      await phone.reopen("/keep");
+      await phone.relaunchApp("/keep");
       await expectAccessibleState(page, "Up to date");
       await getButton(page, "Sign out").click();
       await expectAccessibleState(page, "Sign out?");
@@ -42,7 +42,7 @@ for (const colorScheme of ["light", "dark"] as const) {
       await expectAccessibleState(page, "1 memory exists only as a copy");
 
       keepServer.setFaults({ failure: "unauthorized" });
-      await phone.reopen("/keep");
+      await phone.relaunchApp("/keep");
       await expectAccessibleState(page, "Please sign in again");
     });
   });

@@ -2,7 +2,7 @@ import { registerAccount } from "../support/keepServer";
 import {
   fillCredentials,
   getDialogButton,
-  getFigure,
+  getStatistic,
   openKeep,
   setPaymentResult,
   setSubscriptionState,
@@ -15,20 +15,20 @@ const CREDENTIALS = { email: "new@example.com", password: "a long password" };
 const photos = [{ fileName: "a.jpg", takenAt: "2023-01-08T10:00:00Z" }];
 
 async function subscribeAndRegister({ page, phone }) {
-  await phone.launch({ photos });
+  await phone.launchApp({ photos });
   await expectImageDecoded(getPrints(page));
   await openKeep(page);
   await getButton(page, "Subscribe").click();
   await fillCredentials(page, CREDENTIALS);
   await getButton(page, "Create account").click();
-  await expect(getFigure(page, "1 copy kept")).toBeVisible();
+  await expect(getStatistic(page, "1 copy kept")).toBeVisible();
 }
 
 test("the offer states the copies' size, the store's price and the renewal terms", async ({
   page,
   phone,
 }) => {
-  await phone.launch({ path: "/keep" });
+  await phone.launchApp({ path: "/keep" });
   for (const text of ["1600 pixels", "$19.99 a year", "Renews every year"])
     await expect(page.getByText(text)).toBeVisible();
 });
@@ -39,7 +39,7 @@ for (const [result, expectedText] of [
   ["failed", "The purchase didn’t go through"],
 ] as const) {
   test(`a ${result} purchase says so`, async ({ page, phone }) => {
-    await phone.launch({ path: "/keep" });
+    await phone.launchApp({ path: "/keep" });
     await setPaymentResult(page, result);
     await getButton(page, "Subscribe").click();
     await expect(page.getByText(expectedText)).toBeVisible();
@@ -47,16 +47,16 @@ for (const [result, expectedText] of [
 }
 
 test("Restore says if there is nothing to restore", async ({ page, phone }) => {
-  await phone.launch({ path: "/keep" });
+  await phone.launchApp({ path: "/keep" });
   await getButton(page, "Restore").click();
   await expect(page.getByText("No subscription to restore")).toBeVisible();
 });
 
 test("a purchase survives a kill before sign-in", async ({ page, phone }) => {
-  await phone.launch({ path: "/keep" });
+  await phone.launchApp({ path: "/keep" });
   await getButton(page, "Subscribe").click();
   await expect(page.getByText("You’re subscribed")).toBeVisible();
-  await phone.reopen("/keep");
+  await phone.relaunchApp("/keep");
   await fillCredentials(page, CREDENTIALS);
   await getButton(page, "Create account").click();
   await expect(page.getByText(/^Paid until/)).toBeVisible();
@@ -73,7 +73,7 @@ test("expiry offers renewal and withdraws Delete original", async ({ page, phone
 });
 
 test("registration shows each field's error and keeps the typed text", async ({ page, phone }) => {
-  await phone.launch({ path: "/keep" });
+  await phone.launchApp({ path: "/keep" });
   await getButton(page, "Create an account").click();
   await fillCredentials(page, { email: "not an address", password: "short" });
   await getButton(page, "Create account").click();
@@ -84,7 +84,7 @@ test("registration shows each field's error and keeps the typed text", async ({ 
 
 test("a wrong password is explained", async ({ page, phone, keepServer }) => {
   const { email } = await registerAccount(keepServer.url);
-  await phone.launch({ path: "/keep" });
+  await phone.launchApp({ path: "/keep" });
   await fillCredentials(page, { email, password: "wrong password" });
   await getButton(page, "Sign in").click();
   await expect(page.getByText("That email and password don’t match.")).toBeVisible();
@@ -92,7 +92,7 @@ test("a wrong password is explained", async ({ page, phone, keepServer }) => {
 
 test("Forgot password mails a link", async ({ page, phone, keepServer }) => {
   const { email } = await registerAccount(keepServer.url);
-  await phone.launch({ path: "/keep" });
+  await phone.launchApp({ path: "/keep" });
   await fillCredentials(page, { email, password: "" });
   await getButton(page, "Forgot password").click();
   await expect(page.getByText("is on its way")).toBeVisible();
@@ -100,11 +100,11 @@ test("Forgot password mails a link", async ({ page, phone, keepServer }) => {
 });
 
 test("signing out lasts across a relaunch", async ({ page, phone, keepServer }) => {
-  await phone.launch({ path: "/keep" });
+  await phone.launchApp({ path: "/keep" });
   await signIn(page, await registerAccount(keepServer.url));
   await getButton(page, "Sign out").click();
   await getDialogButton(page, "Sign out?", "Sign out").click();
   await expect(getButton(page, "Sign in")).toBeVisible();
-  await phone.reopen("/keep");
+  await phone.relaunchApp("/keep");
   await expect(page.getByRole("textbox", { name: "Email" })).toHaveValue("");
 });

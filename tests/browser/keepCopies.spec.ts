@@ -8,7 +8,7 @@ import {
   fetchAsAccount,
   getCloudBadges,
   getDialogButton,
-  getFigure,
+  getStatistic,
   listServerCopies,
   openKeep,
   signIn,
@@ -36,7 +36,7 @@ test.beforeEach(async ({ keepServer }) => {
 });
 
 async function launchWithStoredCopy({ page, phone }) {
-  await phone.launch({ photos: [PHOTO_2023] });
+  await phone.launchApp({ photos: [PHOTO_2023] });
   await signInFromToday(page, account);
   await expect(getCloudBadges(page)).toHaveCount(1);
 }
@@ -60,22 +60,22 @@ test("acceptance check 9: a copy queued offline is stored at 1600 px on reconnec
   const image = await sharp(await drawScene(1))
     .resize(3200, 2400)
     .toBuffer();
-  await phone.launch();
+  await phone.launchApp();
   await openKeep(page);
   await signIn(page, account);
   await expect(page.getByText("Up to date")).toBeVisible();
   await phone.setConnected(false);
   await phone.addPhotos([{ ...PHOTO_2023, image }]);
-  await phone.reopen();
+  await phone.relaunchApp();
   await expectYears(page, [2023]);
   await getPrints(page).click();
   await expect(page.getByText("Queued. It will be kept when you’re online.")).toBeVisible();
-  await phone.reopen("/keep");
+  await phone.relaunchApp("/keep");
   await expect(page.getByText("1 memory queued")).toBeVisible();
   expect(await listServerCopies(keepServer.url, account)).toEqual([]);
 
   await phone.setConnected(true);
-  await expect(getFigure(page, "1 copy kept")).toBeVisible();
+  await expect(getStatistic(page, "1 copy kept")).toBeVisible();
 
   const [{ assetId }] = await listServerCopies(keepServer.url, account);
   const response = await fetchAsAccount(`${keepServer.url}/copies/${assetId}/image`, account);
@@ -92,7 +92,7 @@ test("acceptance check 10: a deleted original shows from its copy with the badge
 }) => {
   await launchWithLastCopy({ page, phone });
   await phone.setConnected(false);
-  await phone.reopen();
+  await phone.relaunchApp();
   await expect(getCloudBadges(getYearGroup(page, 2023))).toBeVisible();
   await expectImageDecoded(getPrints(page));
   expect(await phone.listPhotos()).toEqual([]);
@@ -102,7 +102,7 @@ test("acceptance check 11: a non-subscriber is not offered Delete original", asy
   page,
   phone,
 }) => {
-  await phone.launch({ photos: [PHOTO_2023] });
+  await phone.launchApp({ photos: [PHOTO_2023] });
   await getPrints(page).click();
   await expect(getButton(page, "Hide forever")).toBeVisible();
   await expect(getButton(page, "Delete original")).toHaveCount(0);
@@ -122,7 +122,7 @@ test("after every library id changes, a hidden photo stays hidden and a kept one
   phone,
   keepServer,
 }) => {
-  await phone.launch({ photos: [PHOTO_2023, PHOTO_2021] });
+  await phone.launchApp({ photos: [PHOTO_2023, PHOTO_2021] });
   await signInFromToday(page, account);
   await expect(getCloudBadges(page)).toHaveCount(2);
   await getPrints(getYearGroup(page, 2023)).click();
@@ -136,7 +136,7 @@ test("after every library id changes, a hidden photo stays hidden and a kept one
     await phone.deletePhoto(photo.fileName);
     await phone.addPhotos([{ ...photo, fileName: `${index}/${photo.fileName}` }]);
   }
-  await phone.reopen();
+  await phone.relaunchApp();
 
   await expectYears(page, [2021]);
   await expect(getPrints(page)).toHaveCount(1);
@@ -147,19 +147,19 @@ test("after every library id changes, a hidden photo stays hidden and a kept one
     expect(previousIds).not.toContain(libraryId);
 });
 
-test("a new phone gets each copy on its day, with no double beside an original", async ({
+test("a new phone gets each copy on its day, without duplicating an original", async ({
   page,
   phone,
   context,
   createPhone,
   keepServer,
 }) => {
-  await phone.launch({ photos: [PHOTO_2023, PHOTO_2021] });
+  await phone.launchApp({ photos: [PHOTO_2023, PHOTO_2021] });
   await signInFromToday(page, account);
   await expect(getCloudBadges(page)).toHaveCount(2);
 
   const newPage = await context.newPage();
-  await (await createPhone(newPage)).launch({ photos: [PHOTO_2021], timeZone: "Asia/Tokyo" });
+  await (await createPhone(newPage)).launchApp({ photos: [PHOTO_2021], timeZone: "Asia/Tokyo" });
   await expectYears(newPage, [2021]);
   await signInFromToday(newPage, account);
 
@@ -182,17 +182,17 @@ test("a 401 asks for sign-in without blocking Today or losing the queue", async 
   await getButton(page, "Keep: Sign in").click();
   await expect(page.getByText("1 memory queued")).toBeVisible();
   await signIn(page, account);
-  await expect(getFigure(page, "2 copies kept")).toBeVisible();
+  await expect(getStatistic(page, "2 copies kept")).toBeVisible();
 });
 
 test("Retry stores a copy whose reply was lost", async ({ page, phone, keepServer }) => {
   keepServer.setFaults({ failure: "lost-reply", method: "PUT", requestCount: 1 });
-  await phone.launch({ photos: [PHOTO_2023] });
+  await phone.launchApp({ photos: [PHOTO_2023] });
   await expectImageDecoded(getPrints(page));
   await openKeep(page);
   await signIn(page, account);
   await getButton(page, "Retry").click();
-  await expect(getFigure(page, "1 copy kept")).toBeVisible();
+  await expect(getStatistic(page, "1 copy kept")).toBeVisible();
 });
 
 test("deleting the account first offers to save the memories that exist only as copies", async ({
@@ -201,7 +201,7 @@ test("deleting the account first offers to save the memories that exist only as 
   keepServer,
 }) => {
   await launchWithLastCopy({ page, phone });
-  await phone.reopen("/keep");
+  await phone.relaunchApp("/keep");
   await getButton(page, "Delete account").click();
   await expect(page.getByText("1 memory exists only as a copy")).toBeVisible();
   await getDialogButton(page, "Delete your account?", "Save copies to Photos").click();
@@ -213,6 +213,6 @@ test("deleting the account first offers to save the memories that exist only as 
   await getDialogButton(page, "Delete your account?", "Delete account and copies").click();
   await expect(getButton(page, "Subscribe")).toBeVisible();
   expect((await fetchAsAccount(`${keepServer.url}/copies`, account)).status).toBe(401);
-  await phone.reopen();
+  await phone.relaunchApp();
   await expectYears(page, [2023]);
 });

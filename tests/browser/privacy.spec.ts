@@ -48,7 +48,7 @@ test("a whole free session makes no request to the backend or any other host", a
   context.on("request", (request) => requestedOrigins.add(new URL(request.url()).origin));
   page.on("websocket", (socket) => requestedOrigins.add(new URL(socket.url()).origin));
 
-  await phone.launch({ photos: PHOTOS, access: "undetermined" });
+  await phone.launchApp({ photos: PHOTOS, access: "undetermined" });
   await getButton(page, "Continue").click();
   await expectYears(page, [2024, 2023]);
   await expect(page.getByText("Lisbon, Portugal")).toBeVisible();
@@ -56,17 +56,17 @@ test("a whole free session makes no request to the backend or any other host", a
   await selectStrictness(page, "Relaxed");
   await shareAndHideMemory(page);
 
-  await phone.reopen("/settings/reminder");
+  await phone.relaunchApp("/settings/reminder");
   await page.getByRole("switch").click();
   await expect(page.getByRole("switch")).toBeChecked();
 
-  await phone.reopen("/import");
+  await phone.relaunchApp("/import");
   await importExport(page);
 
-  await phone.reopen();
+  await phone.relaunchApp();
   await phone.sendToBackground();
   await phone.setTime("2027-01-09T08:00:00Z");
-  await phone.resume();
+  await phone.resumeApp();
   await getButton(page, "Today, 9 January 2027").click();
   await expect(getButton(page, "8 January 2027, has memories")).toBeVisible();
 
@@ -78,7 +78,7 @@ for (const title of ["Privacy", "Credits"]) {
   for (const colorScheme of ["light", "dark"] as const) {
     test(`${title} is accessible in ${colorScheme} mode`, async ({ page, phone }) => {
       await page.emulateMedia({ colorScheme });
-      await phone.launch({ path: "/settings" });
+      await phone.launchApp({ path: "/settings" });
       await getButton(page, title).click();
       await expect(page.getByRole("heading", { name: title })).toBeVisible();
       await expectNoAccessibilityViolations(page);

@@ -9,7 +9,7 @@ const PHOTOS = [2025, 2026].map((year) => ({
   takenAt: `${year}-01-08T10:00:00Z`,
 }));
 const REMINDER_PATH = "/settings/reminder";
-const REFUSAL_NOTICE = "Notifications are off for Perennial";
+const PERMISSION_DENIED_NOTICE = "Notifications are off for Perennial";
 
 function getSwitch(page: Page) {
   return page.getByRole("switch", { name: "Daily reminder" });
@@ -19,10 +19,10 @@ function getNextNotification(page: Page) {
   return page.evaluate(() => window.simulatedPhone.ports.reminder.listPendingNotifications()[0]);
 }
 
-async function switchOnAndRefuse(page: Page) {
-  await page.evaluate(() => window.simulatedPhone.ports.reminder.setPromptAnswer("denied"));
+async function enableWithDeniedPermission(page: Page) {
+  await page.evaluate(() => window.simulatedPhone.ports.reminder.setPromptResponse("denied"));
   await getSwitch(page).click();
-  await expect(page.getByText(REFUSAL_NOTICE)).toBeVisible();
+  await expect(page.getByText(PERMISSION_DENIED_NOTICE)).toBeVisible();
 }
 
 test("acceptance check 8: a reminder at 07:30 gives one notification with the count", async ({
@@ -30,7 +30,7 @@ test("acceptance check 8: a reminder at 07:30 gives one notification with the co
   phone,
 }) => {
   const expected = { date: "2027-01-08", hour: 7, minute: 30, body: "Memories from 2 years" };
-  await phone.launch({ photos: PHOTOS, now: "2027-01-08T06:00:00Z", path: REMINDER_PATH });
+  await phone.launchApp({ photos: PHOTOS, now: "2027-01-08T06:00:00Z", path: REMINDER_PATH });
   await getSwitch(page).click();
   await getButton(page, "Earlier hour").click();
   for (let step = 0; step < 6; step += 1) await getButton(page, "Later minutes").click();
@@ -47,7 +47,7 @@ test("acceptance check 8: a reminder at 07:30 gives one notification with the co
 test("permission is requested at the first switch-on, and not before", async ({ page, phone }) => {
   const getPromptCount = () =>
     page.evaluate(() => window.simulatedPhone.ports.reminder.getPromptCount());
-  await phone.launch({ path: REMINDER_PATH });
+  await phone.launchApp({ path: REMINDER_PATH });
   await expect(getSwitch(page)).not.toBeChecked();
   expect(await getPromptCount()).toBe(0);
 
@@ -58,18 +58,18 @@ test("permission is requested at the first switch-on, and not before", async ({ 
 });
 
 test("a 24-hour phone shows the saved time after a restart", async ({ page, phone }) => {
-  await phone.launch({ path: REMINDER_PATH, uses24HourClock: true });
+  await phone.launchApp({ path: REMINDER_PATH, uses24HourClock: true });
   await getSwitch(page).click();
   await getButton(page, "Earlier hour").click();
   await expect.poll(() => getNextNotification(page)).toMatchObject({ hour: 7 });
 
-  await phone.reopen(REMINDER_PATH);
+  await phone.relaunchApp(REMINDER_PATH);
 
   await expect(page.getByText("Every day at 07:00")).toBeVisible();
 });
 
 test("a 12-hour phone offers AM and PM", async ({ page, phone }) => {
-  await phone.launch({ path: REMINDER_PATH, uses24HourClock: false });
+  await phone.launchApp({ path: REMINDER_PATH, uses24HourClock: false });
   await getSwitch(page).click();
   await page.getByRole("radio", { name: "PM" }).click();
   await expect(page.getByText("Every day at 8:00 PM")).toBeVisible();
@@ -77,8 +77,8 @@ test("a 12-hour phone offers AM and PM", async ({ page, phone }) => {
 
 test.describe("after a refusal", () => {
   test.beforeEach(async ({ page, phone }) => {
-    await phone.launch({ path: REMINDER_PATH });
-    await switchOnAndRefuse(page);
+    await phone.launchApp({ path: REMINDER_PATH });
+    await enableWithDeniedPermission(page);
   });
 
   test("the notice opens the system settings", async ({ page, phone }) => {
@@ -89,7 +89,7 @@ test.describe("after a refusal", () => {
   test("allowing notifications there starts the reminder", async ({ page, phone }) => {
     await phone.sendToBackground();
     await page.evaluate(() => window.simulatedPhone.ports.reminder.setPermission("granted"));
-    await phone.resume();
+    await phone.resumeApp();
     await expect(getSwitch(page)).toBeChecked();
     await expect.poll(() => getNextNotification(page)).toMatchObject({ date: "2027-01-09" });
   });
@@ -99,7 +99,7 @@ test("a tap on the notification leaves another day's memory and opens Today", as
   page,
   phone,
 }) => {
-  await phone.launch({ photos: [{ fileName: "other.jpg", takenAt: "2019-01-05T10:00:00Z" }] });
+  await phone.launchApp({ photos: [{ fileName: "other.jpg", takenAt: "2019-01-05T10:00:00Z" }] });
   await getButton(page, "See 5 January").click();
   await getPrints(page).click();
   await expect(getViewer(page)).toBeVisible();
@@ -111,18 +111,18 @@ test("a tap on the notification leaves another day's memory and opens Today", as
 });
 
 test("accepting the offer on Today sets the reminder for 08:00", async ({ page, phone }) => {
-  await phone.launch({ photos: PHOTOS });
+  await phone.launchApp({ photos: PHOTOS });
   await getButton(page, "Remind me").click();
   await expect(page.getByText("Reminder set for")).toBeVisible();
   expect(await getNextNotification(page)).toMatchObject({ hour: 8, minute: 0 });
 });
 
 test("a declined offer does not return", async ({ page, phone }) => {
-  await phone.launch();
+  await phone.launchApp();
   await getButton(page, "No thanks").click();
   await expect(getButton(page, "Remind me")).toBeHidden();
 
-  await phone.reopen();
+  await phone.relaunchApp();
 
   await expect(page.getByText("Nothing from this day yet")).toBeVisible();
   await expect(getButton(page, "Remind me")).toBeHidden();
@@ -131,8 +131,8 @@ test("a declined offer does not return", async ({ page, phone }) => {
 for (const colorScheme of ["light", "dark"] as const) {
   test(`the reminder screen is accessible in ${colorScheme} mode`, async ({ page, phone }) => {
     await page.emulateMedia({ colorScheme });
-    await phone.launch({ path: REMINDER_PATH, uses24HourClock: false });
-    await switchOnAndRefuse(page);
+    await phone.launchApp({ path: REMINDER_PATH, uses24HourClock: false });
+    await enableWithDeniedPermission(page);
     await expectNoAccessibilityViolations(page);
   });
 }

@@ -66,7 +66,7 @@ async function openMemory(page: Page, phone: TestPhone, overrides: Partial<TestP
     longitude: -9.1,
     ...overrides,
   };
-  await phone.launch({ photos: [photo], isConnected: !photo.isOffloaded });
+  await phone.launchApp({ photos: [photo], isConnected: !photo.isOffloaded });
   await getPrints(page).click();
 }
 
@@ -160,7 +160,7 @@ test("a shared file is deleted later", async ({ page, phone }) => {
   // The stand-in's modification times follow the real clock.
   await phone.sendToBackground();
   await phone.setTime(Date.now() + SHARE_FILE_RETENTION_MS);
-  await phone.resume();
+  await phone.resumeApp();
 
   await expect.poll(listShareFiles).toEqual([]);
 });
@@ -183,7 +183,7 @@ test.describe("offline, with an offloaded original", () => {
 });
 
 test("a link to an unknown photo explains that it is missing", async ({ page, phone }) => {
-  await phone.launch({ path: "/share/unknown" });
+  await phone.launchApp({ path: "/share/unknown" });
   await expect(page.getByText("This photo isn’t here")).toBeVisible();
 });
 

@@ -16,7 +16,7 @@ test("acceptance check 1: three years show three groups, without yesterday's pho
   page,
   phone,
 }) => {
-  await phone.launch({
+  await phone.launchApp({
     photos: [...photos, { fileName: "yesterday.jpg", takenAt: "2024-01-07T23:30:00Z" }],
   });
   await expectYears(page, [2023, 2022, 2021]);
@@ -28,7 +28,7 @@ test("acceptance check 7: photos load in airplane mode, an offloaded one include
   page,
   phone,
 }) => {
-  await phone.launch({
+  await phone.launchApp({
     isConnected: false,
     photos: [photos[0], photos[1], { ...photos[2], isOffloaded: true }],
   });
@@ -40,7 +40,7 @@ test("acceptance check 7: photos load in airplane mode, an offloaded one include
 });
 
 test("memories show while the first scan is still listing the library", async ({ page, phone }) => {
-  await phone.launch({ photos, libraryFault: "stalled-backfill" });
+  await phone.launchApp({ photos, libraryFault: "stalled-backfill" });
   await expectYears(page, [2023, 2022, 2021]);
   await expect(page.getByText("Scanning 0 of 3")).toBeVisible();
   await phone.updateSettings({ libraryFault: "none" });
@@ -48,22 +48,22 @@ test("memories show while the first scan is still listing the library", async ({
 });
 
 test("a later open does not wait for a scan", async ({ page, phone }) => {
-  await phone.launch({ photos });
+  await phone.launchApp({ photos });
   await expectYears(page, [2023, 2022, 2021]);
   await phone.updateSettings({ libraryFault: "stalled" });
-  await phone.reopen();
+  await phone.relaunchApp();
   await expectYears(page, [2023, 2022, 2021]);
 });
 
-test("a day is not called empty before its scan ends", async ({ page, phone }) => {
-  await phone.launch({ libraryFault: "stalled" });
+test("a day is not reported as empty before its scan ends", async ({ page, phone }) => {
+  await phone.launchApp({ libraryFault: "stalled" });
   await expect(page.getByRole("progressbar", { name: "Looking through this day" })).toBeVisible();
   await phone.updateSettings({ libraryFault: "none" });
   await expect(page.getByText("Nothing from this day yet")).toBeVisible();
 });
 
 test("Try again recovers from a failed scan", async ({ page, phone }) => {
-  await phone.launch({ photos, libraryFault: "failing" });
+  await phone.launchApp({ photos, libraryFault: "failing" });
   await expect(page.getByText("Couldn’t read your photos")).toBeVisible();
   await phone.updateSettings({ libraryFault: "none" });
   await getButton(page, "Try again").click();
@@ -71,26 +71,23 @@ test("Try again recovers from a failed scan", async ({ page, phone }) => {
 });
 
 test("a corrupt photo gets a placeholder and the other photos show", async ({ page, phone }) => {
-  await phone.launch({ photos: [photos[0], { ...photos[1], isCorrupt: true }] });
+  await phone.launchApp({ photos: [photos[0], { ...photos[1], isCorrupt: true }] });
   await expect(getYearGroup(page, 2022)).toContainText("Can’t load this photo right now");
   await expectImageDecoded(getYearGroup(page, 2021));
 });
 
-test("a year's only photo, deleted outside the app, takes its group away", async ({
-  page,
-  phone,
-}) => {
-  await phone.launch({ photos });
+test("a year's only photo, deleted outside the app, removes its group", async ({ page, phone }) => {
+  await phone.launchApp({ photos });
   await expectYears(page, [2023, 2022, 2021]);
   await phone.sendToBackground();
   await phone.deletePhoto("2022.jpg");
-  await phone.resume();
+  await phone.resumeApp();
   await expectYears(page, [2023, 2021]);
 });
 
 test.describe("in Tokyo on the evening of 30 September", () => {
   test.beforeEach(async ({ page, phone }) => {
-    await phone.launch({
+    await phone.launchApp({
       timeZone: "Asia/Tokyo",
       now: "2027-09-30T23:00:00+09:00",
       photos: [
@@ -109,7 +106,7 @@ test.describe("in Tokyo on the evening of 30 September", () => {
   test("a resume the next morning shows 1 October", async ({ page, phone }) => {
     await phone.sendToBackground();
     await phone.setTime("2027-10-01T07:30:00+09:00");
-    await phone.resume();
+    await phone.resumeApp();
     await expect(getButton(page, "Today, 1 October 2027")).toBeVisible();
     await expectYears(page, [2021]);
   });

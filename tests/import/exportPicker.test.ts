@@ -115,7 +115,7 @@ test("on Android, files with opaque URIs have their display names", async () => 
   expect(listPaths(await createExportPicker().pickDirectory())).toEqual(USER_FILES);
 });
 
-test("in Node, a JSON file brings the media beside it and no other export", async () => {
+test("in Node, a JSON file includes the media beside it and no other export", async () => {
   const selection = await createNodeExportPicker([getLocalPath("Downloads/list.json")]).pickFiles();
   expect(listPaths(selection)).toEqual(["0/list.json", "0/média/b.jpg"]);
 });

@@ -46,11 +46,11 @@ describe("ids", () => {
 
   test("a hidden photo stays hidden after its import is removed and repeated", async () => {
     const { app } = await importFiles(twoPhotos);
-    await app.scanAll();
+    await app.runFullScan();
     await app.hidePhoto("0.jpg");
     await app.services.importer.removeImport(1);
     await app.importFiles(twoPhotos);
-    await app.scanAll();
+    await app.runFullScan();
     expect(await app.listShownFileNames()).toEqual(["1.jpg"]);
   });
 
@@ -114,7 +114,7 @@ describe("metadata", () => {
         "IMG_20210108_100000_BURST002.jpg": await createImage(2),
       }),
     );
-    await app.scanAll();
+    await app.runFullScan();
     expect(await app.listMemories()).toHaveLength(1);
   });
 });
@@ -131,7 +131,7 @@ describe("with the real scorer", () => {
     await app.importFiles(
       createExport({ "scene.jpg": await drawScene(1), "receipt.jpg": await drawReceipt(1) }),
     );
-    await app.scanAll();
+    await app.runFullScan();
     expect(await app.listShownFileNames()).toEqual(["scene.jpg"]);
   });
 
@@ -150,13 +150,13 @@ describe("with the real scorer", () => {
     await app.importFiles(
       createExport({ "copy.webp": recompressedCopy, "other.jpg": await drawScene(2) }),
     );
-    await app.scanAll();
+    await app.runFullScan();
     expect((await app.listShownFileNames()).sort()).toEqual(["IMG_1.jpg", "other.jpg"]);
   });
 });
 
 describe("the service", () => {
-  test("a running app scores imported photos without being asked", async () => {
+  test("a running app scores imported photos automatically", async () => {
     const app = await createImportApp();
     app.startServices();
     await app.importFiles(twoPhotos);
@@ -204,7 +204,7 @@ describe("the service", () => {
     const { app } = await importFiles(twoPhotos);
     await app.importFiles(await createPlainExport(1, 7));
     await app.services.importer.removeImport(1);
-    await app.scanAll();
+    await app.runFullScan();
     expect(await app.listShownFileNames()).toEqual(["7.jpg"]);
     expect(app.listStoredPaths()).toHaveLength(1);
   });

@@ -25,7 +25,7 @@ function interruptWrite(app, interrupt: () => unknown) {
 async function killApp(app, injectKill: (stall: () => Promise<never>) => void) {
   await new Promise<void>((resolve) => injectKill(() => new Promise(() => resolve())));
   vi.restoreAllMocks();
-  await app.relaunch();
+  await app.relaunchApp();
   app.services.importer.start();
   await app.services.importer.resetImport();
 }

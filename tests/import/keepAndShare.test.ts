@@ -13,7 +13,7 @@ afterAll(() => server.close());
 async function createSignedInApp(account) {
   const app = await createImportApp();
   app.ports.backend = createDevBackend({ ...app.ports, baseUrl: server.url });
-  await app.relaunch();
+  await app.relaunchApp();
   onTestFinished(app.services.keep.start());
   await app.services.keep.account.signIn(account);
   await app.services.keep.runPendingWork();
@@ -22,7 +22,7 @@ async function createSignedInApp(account) {
 
 async function importAndOpenToday(app) {
   await app.importFiles(onePhoto);
-  await app.scanAll();
+  await app.runFullScan();
   const assets = (await app.listMemories()).map((memory) => memory.asset);
   app.services.events.emit("memoriesSurfaced", { assets });
   await expect
@@ -32,7 +32,7 @@ async function importAndOpenToday(app) {
 
 test("an imported photo can be shared", async () => {
   const { app } = await importFiles(onePhoto);
-  await app.scanAll();
+  await app.runFullScan();
   await sharePhoto(app.services, (await app.listMemories())[0].asset);
   expect(app.ports.sharing.listSharedJpegs()).toHaveLength(1);
 });
@@ -49,7 +49,7 @@ test("a kept photo shows once on a new phone that imports the same export", asyn
   await importAndOpenToday(await createSignedInApp(account));
   const newApp = await createSignedInApp(account);
   await newApp.importFiles(onePhoto);
-  await newApp.scanAll();
+  await newApp.runFullScan();
   expect(await newApp.listMemories()).toMatchObject([
     { asset: { source: { kind: "import" }, hasStoredCopy: true } },
   ]);

@@ -159,13 +159,13 @@ describe("Facebook", () => {
   });
 
   test.each([-62169958800, 0, undefined])(
-    "the taken_timestamp %s gives way to the posting time",
+    "the taken_timestamp %s falls back to the posting time",
     async (timestamp) => {
       expect((await importExif({ taken_timestamp: timestamp })).photos).toMatchObject([POSTED]);
     },
   );
 
-  test("the post's timestamp is the last resort", async () => {
+  test("the post's timestamp is the final fallback", async () => {
     const { photos } = await importIndexes({
       "posts/your_posts_1.json": [createPost({ media: { uri: "media/1.jpg" } })],
     });

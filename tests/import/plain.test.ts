@@ -121,7 +121,7 @@ test.each([
 test("a repeated externalId is skipped", async () => {
   const { summary, photos } = await importList([firstItem, { ...secondItem, externalId: "a" }]);
   expect(photos).toMatchObject([FIRST_PHOTO]);
-  expect(summary.skipCounts).toEqual({ alreadyHere: 1 });
+  expect(summary.skipCounts).toEqual({ alreadyImported: 1 });
 });
 
 test("one picture listed at two times is two memories", async () => {
@@ -143,7 +143,7 @@ test("files that are picked one by one are matched by name", async () => {
   ).toMatchObject([FIRST_PHOTO]);
 });
 
-test("a missing file is not replaced by its namesake in another directory", async () => {
+test("a missing file is not replaced by a file of the same name in another directory", async () => {
   const { summary } = await importList([firstItem, { ...secondItem, mediaPath: "other/a.jpg" }]);
   expect(summary).toMatchObject({ importedCount: 1, skipCounts: { mediaMissing: 1 } });
 });

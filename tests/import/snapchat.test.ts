@@ -52,7 +52,7 @@ describe("matching by link", () => {
     expect(photos).toMatchObject(SECOND_IN_PARIS_FIRST_IN_LYON);
   });
 
-  test("rows that repeat one mid are told apart by sid", async () => {
+  test("rows that repeat one mid are distinguished by sid", async () => {
     const rows = [
       addLink(parisRow, createUuid(1), createUuid(2)),
       addLink(lyonRow, createUuid(1), createUuid(1)),
@@ -137,7 +137,7 @@ describe("matching by zip entry time", () => {
     expect((await importZip(files, { entryTimes: swappedTimes })).photos).toMatchObject([DAY_ONLY]);
   });
 
-  test("an entry time on another day than the name's is distrusted", async () => {
+  test("an entry time on another day than the name's is ignored", async () => {
     const files = {
       ...createIndex(createSnapchatRow("2022-03-05 10:00:00", LYON)),
       [FIRST_PATH]: firstImage,
@@ -160,7 +160,7 @@ describe("matching by day", () => {
     ]);
   });
 
-  test("unzipped files of a busy day are never paired by order", async () => {
+  test("unzipped files of a day with several rows are never paired by order", async () => {
     const { photos, summary } = await importFiles({
       ...createIndex(parisRow, lyonRow),
       ...bothImages,
@@ -173,7 +173,7 @@ describe("matching by day", () => {
     });
   });
 
-  test("the leftover row and file of a busy day are not paired", async () => {
+  test("the unmatched row and file of a day with several rows are not paired", async () => {
     const entryTimes = { [SECOND_PATH]: "2021-07-04T09:00:00" };
     const { photos } = await importZip(
       { ...createIndex(parisRow, lyonRow), ...bothImages },
@@ -269,7 +269,7 @@ describe("rows and files", () => {
   test("a new export with new uuids adds nothing", async () => {
     const { app } = await importZip({ ...createIndex(parisRow), [FIRST_PATH]: firstImage });
     const summary = await app.importFiles({ ...createIndex(parisRow), [SECOND_PATH]: firstImage });
-    expect(summary).toMatchObject({ importedCount: 0, skipCounts: { alreadyHere: 1 } });
+    expect(summary).toMatchObject({ importedCount: 0, skipCounts: { alreadyImported: 1 } });
   });
 });
 
@@ -313,7 +313,7 @@ describe("captions", () => {
     expect(Buffer.from(await app.ports.fileStorage.readFile(photo.source.mediaPath))).toEqual(
       firstImage,
     );
-    expect(summary.lostOverlayCount).toBe(1);
+    expect(summary.omittedOverlayCount).toBe(1);
   });
 
   test("an overlay without a photo is not imported", async () => {

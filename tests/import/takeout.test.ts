@@ -46,7 +46,7 @@ describe("finding the sidecar", () => {
     expect(photos).toMatchObject([{ takenAt: FIRST_TIME }]);
   });
 
-  test("a sidecar name is found wherever the cut falls", async () => {
+  test("a sidecar name is found at any truncation length", async () => {
     const files: Files = {};
     for (let stemLength = 18; stemLength <= 47; stemLength += 1) {
       const name = `${String(stemLength).padEnd(stemLength, "x")}.jpg`;
@@ -68,7 +68,7 @@ describe("finding the sidecar", () => {
     },
   );
 
-  test("the number follows the cut", async () => {
+  test("the number follows the truncated name", async () => {
     const stem = "x".repeat(36);
     const { photos } = await importYear({
       [`${stem}.jpg`]: firstImage,
@@ -79,7 +79,7 @@ describe("finding the sidecar", () => {
     expect(photos).toMatchObject(BOTH_PHOTOS);
   });
 
-  test("the title separates two names that differ only after the cut", async () => {
+  test("the title separates two names that differ only in the truncated part", async () => {
     const stem = "x".repeat(46);
     const { photos } = await importYear({
       [`${stem}a.jpg`]: firstImage,
@@ -90,7 +90,7 @@ describe("finding the sidecar", () => {
     expect(photos).toMatchObject(BOTH_PHOTOS);
   });
 
-  test("a numbered photo without a sidecar does not borrow the unnumbered one", async () => {
+  test("a numbered photo without a sidecar does not use the unnumbered one", async () => {
     const { summary } = await importYear({ ...firstPhoto, "IMG_1(1).jpg": secondImage });
     expect(summary).toMatchObject({
       importedCount: 1,
@@ -145,7 +145,7 @@ describe("edits and copies", () => {
     expect(photos).toMatchObject([{ width: 42, takenAt: FIRST_TIME }]);
   });
 
-  test("an edit whose suffix is cut short replaces its original", async () => {
+  test("an edit whose suffix is truncated replaces its original", async () => {
     const stem = "x".repeat(43);
     const { photos } = await importYear({
       [`${stem}.jpg`]: firstImage,
@@ -238,7 +238,7 @@ describe("metadata", () => {
     ]);
   });
 
-  test('the timestamp "0" gives way to EXIF and never to creationTime', async () => {
+  test('the timestamp "0" falls back to EXIF and never to creationTime', async () => {
     const image = await encodePhotoFile({
       fileName: "a.jpg",
       takenAt: "2015-04-10T20:12:23+02:00",

@@ -78,9 +78,9 @@ describe.each(Object.entries(SAMPLE_EXPORTS))("%s", (format, files) => {
     });
   });
 
-  test("a photo from Los Angeles lands on its local day on a phone in London", async () => {
+  test("a photo from Los Angeles is shown on its local day on a phone in London", async () => {
     const { app } = await importFiles(zipFiles(files), "Europe/London");
-    await app.scanAll("2026-11-27");
+    await app.runFullScan("2026-11-27");
     expect(await app.listMemories("2026-11-27")).toHaveLength(1);
     expect(await app.listMemories("2026-11-28")).toHaveLength(0);
   });
@@ -89,7 +89,7 @@ describe.each(Object.entries(SAMPLE_EXPORTS))("%s", (format, files) => {
     const { app } = await importFiles(zipFiles(files));
     expect(await app.importFiles(files)).toMatchObject({
       importedCount: 0,
-      skipCounts: { alreadyHere: 2 },
+      skipCounts: { alreadyImported: 2 },
     });
     expect(app.listStoredPaths()).toHaveLength(2);
     expect(await app.services.importer.listImports()).toHaveLength(1);

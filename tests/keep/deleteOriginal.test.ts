@@ -66,7 +66,7 @@ describe("the copy is uploaded again first", () => {
 });
 
 describe("the original stays", () => {
-  async function expectRefusal(user, expectedResult: string) {
+  async function expectOriginalRetained(user, expectedResult: string) {
     expect(await user.deleteFirstOriginal().catch(() => "rejected")).toBe(expectedResult);
     expect(user.phone.library.getCallCount("deletePhoto")).toBe(0);
   }
@@ -74,44 +74,44 @@ describe("the original stays", () => {
   test("while offline", async () => {
     const user = await createSubscriberWithCopies();
     await user.setOnline(false);
-    await expectRefusal(user, "offline");
+    await expectOriginalRetained(user, "offline");
   });
 
   test("if the subscription has expired since the last check", async () => {
     const user = await createSubscriberWithCopies();
     user.server.accounts[0].isEntitled = false;
-    await expectRefusal(user, "not-subscribed");
+    await expectOriginalRetained(user, "not-subscribed");
   });
 
   test("while the copy is queued", async () => {
     const user = await createSubscriber();
     user.server.setFault("lost-reply", { route: "uploadCopy" });
     await user.openToday();
-    await expectRefusal(user, "not-verified");
+    await expectOriginalRetained(user, "not-verified");
   });
 
   test("if the verification request fails", async () => {
     const user = await createSubscriberWithCopies();
     user.server.setFault("storage_unavailable", { route: "verifyCopy" });
-    await expectRefusal(user, "rejected");
+    await expectOriginalRetained(user, "rejected");
   });
 
   test("if the server damages the repaired copy too", async () => {
     const user = await createSubscriberWithCopies();
     user.server.onRequest = () => damageServerImage(user);
-    await expectRefusal(user, "not-verified");
+    await expectOriginalRetained(user, "not-verified");
   });
 
   test("if the phone has no space for the copy", async () => {
     const user = await createSubscriberWithCopies();
     user.phone.files.disk.isFull = true;
-    await expectRefusal(user, "rejected");
+    await expectOriginalRetained(user, "rejected");
   });
 
   test("if its library id now belongs to another photo", async () => {
     const user = await createSubscriberWithCopies();
     user.editFirstPhoto({ pictureId: 1 }, { fileName: "new.jpg", takenAt: "2027-01-08T08:00:00Z" });
-    await expectRefusal(user, "not-verified");
+    await expectOriginalRetained(user, "not-verified");
   });
 
   test("if it is cropped during the check", async () => {
@@ -121,6 +121,6 @@ describe("the original stays", () => {
       if (route === "uploadCopy")
         user.editFirstPhoto({ ...PICTURE, isCropped: true }, { width: 3500 });
     };
-    await expectRefusal(user, "not-verified");
+    await expectOriginalRetained(user, "not-verified");
   });
 });

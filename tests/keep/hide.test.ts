@@ -98,7 +98,7 @@ describe("the cloud copy is deleted", () => {
 });
 
 describe("a last copy", () => {
-  test("moves to the phone, and Unhide brings it back", async () => {
+  test("moves to the phone, and Unhide restores it", async () => {
     const user = await createSubscriberWithServerOnlyCopy();
     await user.hideFirstMemoryPastUndo();
     expect(user.phone.listServerPictures()).toEqual([]);

@@ -89,7 +89,7 @@ describe("the stored JPEG", () => {
     expect(jpeg).toMatchObject({ width: 800, height: 600 });
   });
 
-  test("has no EXIF, and its place travels as a field", async () => {
+  test("has no EXIF, and its place is sent as a field", async () => {
     const { jpeg, copy } = await storePhoto({ coordinates: BUENOS_AIRES });
     expect(jpeg.exif).toBeUndefined();
     expect(copy).toMatchObject({ place: "Buenos Aires, Argentina", coordinates: BUENOS_AIRES });
@@ -147,7 +147,7 @@ describe("Save copies to Photos", () => {
     expect(await exporter.exportLastCopies()).toEqual({ savedCount: 0, totalCount: 0 });
   });
 
-  test("does not double the memory or its copy", async () => {
+  test("does not duplicate the memory or its copy", async () => {
     const { phone, exporter } = await storeLastCopy();
     await exporter.exportLastCopies();
     expect(await phone.openToday()).toMatchObject([{ asset: { hasStoredCopy: true } }]);

@@ -20,7 +20,7 @@ test("a user who never opens Keep makes no request to the server or the store", 
   expect(user.phone.services.ports.billing.getRequestCount()).toBe(0);
 });
 
-test("a 401 clears the session for good and keeps the queue", async () => {
+test("a 401 clears the stored session and keeps the queue", async () => {
   const user = await createSubscriber();
   user.server.revokeTokens();
   await user.openToday();

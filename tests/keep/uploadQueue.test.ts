@@ -121,7 +121,7 @@ describe("edits", () => {
 });
 
 describe("failures", () => {
-  test("being offline spends no attempt", async () => {
+  test("being offline consumes no attempt", async () => {
     const user = await createSubscriber();
     await user.setOnline(false);
     await user.openToday();

@@ -47,7 +47,7 @@ describe("countYears", () => {
 });
 
 describe("listDatesWithMemories", () => {
-  it("looks past a year that holds only clutter", async () => {
+  it("skips a year that holds only clutter", async () => {
     const app = await createListedApp();
     await app.services.scanner.analyzeDay(TOMORROW);
     expect(await app.services.days.listDatesWithMemories([TOMORROW, "2027-01-10"])).toEqual([

@@ -19,7 +19,7 @@ async function createAppWithHiddenPhoto(photos = PHOTOS) {
     photos,
     scores: { [photos[0].fileName]: { qualityScore: 0.9 } },
   });
-  await app.scanAll();
+  await app.runFullScan();
   return Object.assign(app, { groupId: await app.hidePhoto(photos[0].fileName) });
 }
 
@@ -48,7 +48,7 @@ describe("a hidden photo", () => {
   it("stays out of the day and its year count after a migration rebuilds the cache", async () => {
     const app = await createAppWithHiddenPhoto();
     await migrateDatabase(app.services.database, [...MIGRATIONS, "DELETE FROM assets"]);
-    await app.scanAll();
+    await app.runFullScan();
     expect(await app.listShownFileNames()).toEqual(["b.jpg"]);
     expect(await app.services.days.countYears(app.getToday())).toBe(1);
   });
@@ -56,14 +56,14 @@ describe("a hidden photo", () => {
   it("stays hidden when a new phone changes every library id", async () => {
     const app = await createAppWithHiddenPhoto();
     app.library.renumberLibraryIds();
-    await app.scanAll();
+    await app.runFullScan();
     expect(await app.listShownFileNames()).toEqual(["b.jpg"]);
   });
 
   it("stays hidden when a new phone swaps two library ids", async () => {
     const app = await createAppWithHiddenPhoto();
     swapLibraryIds(app.library);
-    await app.scanAll();
+    await app.runFullScan();
     expect(await app.listShownFileNames()).toEqual(["b.jpg"]);
   });
 
@@ -72,7 +72,7 @@ describe("a hidden photo", () => {
     app.library.replacePhotos([
       { libraryId: app.getLibraryId("a.jpg"), fileName: "c.jpg", takenAt: "2019-01-08T10:00:00Z" },
     ]);
-    await app.scanAll();
+    await app.runFullScan();
     expect(await app.listShownFileNames()).toEqual(["c.jpg"]);
   });
 
@@ -82,7 +82,7 @@ describe("a hidden photo", () => {
       { fileName: "IMG-20220108-WA0007.jpg" },
     ]);
     swapLibraryIds(app.library);
-    await app.scanAll();
+    await app.runFullScan();
     expect(await app.listShownFileNames()).toEqual(["IMG-20220108-WA0007.jpg"]);
   });
 
@@ -95,7 +95,7 @@ describe("a hidden photo", () => {
     async function createAppWithEditedPhoto() {
       const app = await createAppWithHiddenPhoto();
       app.library.editPhoto(app.getLibraryId("a.jpg"), changes);
-      await app.scanAll();
+      await app.runFullScan();
       return app;
     }
 
@@ -107,7 +107,7 @@ describe("a hidden photo", () => {
     it("stays hidden after the cache is rebuilt", async () => {
       const app = await createAppWithEditedPhoto();
       await app.clearAssetCache();
-      await app.scanAll();
+      await app.runFullScan();
       expect(await app.listShownFileNames()).toEqual(["b.jpg"]);
     });
   });
@@ -123,9 +123,9 @@ describe("a hidden burst", () => {
   it("shows no frame found later, even after the hidden frame is deleted", async () => {
     const app = await createAppWithHiddenPhoto(BURST.slice(0, 1));
     app.library.addPhotos(BURST.slice(1));
-    await app.scanAll();
+    await app.runFullScan();
     app.library.removePhoto(app.getLibraryId(BURST[0].fileName));
-    await app.scanAll();
+    await app.runFullScan();
     expect(await app.listShownFileNames()).toEqual([]);
   });
 
@@ -152,14 +152,14 @@ describe("two photos with the same name, date and size", () => {
 
   it("get different ids", async () => {
     const app = await createScriptedApp({ photos: COLLIDING_PHOTOS });
-    await app.scanAll();
+    await app.runFullScan();
     expect(new Set((await app.listMemories()).map(({ asset }) => asset.id)).size).toBe(2);
   });
 
   it("keep their ids when a rebuilt cache lists them in the other order", async () => {
     const app = await createScriptedApp({ photos: COLLIDING_PHOTOS });
     async function scanIdsByDirectory() {
-      await app.scanAll();
+      await app.runFullScan();
       const idsByDirectory = {};
       for (const { asset } of await app.listMemories()) {
         idsByDirectory[(await app.library.getPhoto(asset.source.libraryId)).directoryPath] =
@@ -180,11 +180,11 @@ describe("a photo marked as a memory", () => {
       photos: [PHOTOS[0]],
       scores: { "a.jpg": { docScore: 0.99 } },
     });
-    await app.scanAll();
+    await app.runFullScan();
     const { exclusions } = await app.services.days.loadDay(app.getToday());
     await app.services.curation.setMarkedAsMemory(exclusions[0].asset.id, true);
     await app.clearAssetCache();
-    await app.scanAll();
+    await app.runFullScan();
     expect(await app.listShownFileNames()).toEqual(["a.jpg"]);
   });
 });

@@ -55,7 +55,7 @@ describe("exclusion order", () => {
     });
   });
 
-  it("collapses a burst before judging its pick as clutter", () => {
+  it("collapses a burst before classifying its pick as clutter", () => {
     const frames = [
       createPhoto("pick", { qualityScore: 0.9, docScore: 0.9 }, { burstId: "b" }),
       createPhoto("other", {}, { burstId: "b" }),
@@ -93,7 +93,7 @@ describe("clutter", () => {
 });
 
 describe("unscored photos", () => {
-  it("holds a photo back until it is scored", () => {
+  it("excludes a photo until it is scored", () => {
     expect(getReasons([createAsset("a", NOON, { scores: null })])).toEqual({ a: "pending" });
   });
 

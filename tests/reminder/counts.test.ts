@@ -9,7 +9,7 @@ const NEUTRAL_BODY = "See this day in earlier years";
 
 test("acceptance check 8: passing 07:30 gives one notification with the count", async () => {
   const app = await createReminderApp({ photos: createPhotos("01-08", [2021, 2022, 2023]) });
-  await app.scanComingDays();
+  await app.scanUpcomingDays();
   await app.services.reminder.enableReminder();
   await app.services.reminder.setReminderTime("07:30");
 
@@ -24,7 +24,7 @@ test("each day has its own text while the app stays closed", async () => {
     now: "2027-01-08T09:00:00Z",
     photos: [...createPhotos("01-09", [2021, 2022, 2023]), ...createPhotos("01-11", [2020])],
   });
-  await app.scanComingDays();
+  await app.scanUpcomingDays();
   await app.services.reminder.enableReminder();
 
   app.ports.clock.setTime("2027-01-11T09:00:00Z");
@@ -45,7 +45,7 @@ test("the counts are right for 60 days while the app stays closed", async () => 
       createPhotos(getMonthDay(date), range(2020, 2020 + (index % 3))),
     ),
   });
-  await app.scanComingDays();
+  await app.scanUpcomingDays();
   await app.services.reminder.enableReminder();
 
   app.ports.clock.setTime(`${dates[59]}T09:00:00Z`);
@@ -67,34 +67,34 @@ test("a photo of this year counts for a date in the next year", async () => {
     now: "2026-12-20T06:00:00Z",
     photos: createPhotos("01-05", [2026]),
   });
-  await app.scanComingDays();
+  await app.scanUpcomingDays();
   await app.services.reminder.enableReminder();
   expect(app.getPendingBody("2027-01-05")).toBe("Memories from 1 year");
 });
 
 test("29 February counts on 28 February in a common year", async () => {
   const app = await createReminderApp({ photos: createPhotos("02-29", [2024]) });
-  await app.scanComingDays();
+  await app.scanUpcomingDays();
   await app.services.reminder.enableReminder();
   expect(app.getPendingBody("2027-02-28")).toBe("Memories from 1 year");
 });
 
-test("a day is not called quiet before the library is listed", async () => {
+test("a day is not reported as empty before the library is listed", async () => {
   const app = await createReminderApp({ photos: createPhotos("01-09", [2021]) });
   await app.services.reminder.enableReminder();
   expect(app.getPendingBody("2027-01-09")).toBe(NEUTRAL_BODY);
 });
 
-test("a day is not called quiet before its photos are scored", async () => {
+test("a day is not reported as empty before its photos are scored", async () => {
   const app = await createReminderApp({ photos: createPhotos("01-09", [2021]) });
   await app.services.scanner.scanLibrary();
   await app.services.reminder.enableReminder();
   expect(app.getPendingBody("2027-01-09")).toBe(NEUTRAL_BODY);
 });
 
-test("a day is not called quiet while the listing of new photos is unfinished", async () => {
+test("a day is not reported as empty while the listing of new photos is unfinished", async () => {
   const app = await createReminderApp();
-  await app.scanComingDays();
+  await app.scanUpcomingDays();
   await app.services.reminder.enableReminder();
 
   app.library.addPhotos(createPhotos("01-09", [2021]));

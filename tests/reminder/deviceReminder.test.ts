@@ -29,10 +29,13 @@ describe.each(PHONE_OSES)("on %s", (os) => {
     expect(await createReminder().getPermission()).toBe("undetermined");
   });
 
-  test.each(["granted", "denied"] as const)("a request returns the answer %s", async (answer) => {
-    notificationCenter.promptAnswer = answer;
-    expect(await createReminder().requestPermission()).toBe(answer);
-  });
+  test.each(["granted", "denied"] as const)(
+    "a request returns the response %s",
+    async (response) => {
+      notificationCenter.promptResponse = response;
+      expect(await createReminder().requestPermission()).toBe(response);
+    },
+  );
 
   test("scheduling a date again replaces its notification", async () => {
     const reminder = createReminder();

@@ -14,7 +14,7 @@ export async function createReminderApp(options: Parameters<typeof createScripte
   const app = await createScriptedApp({ now: "2027-01-08T06:00:00Z", ...options });
   const { reminder } = app.ports;
   return Object.assign(app, {
-    async scanComingDays() {
+    async scanUpcomingDays() {
       await app.services.scanner.scanLibrary();
       for (const date of listDates(app.getToday(), 61)) await app.services.scanner.analyzeDay(date);
     },

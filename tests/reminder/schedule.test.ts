@@ -51,7 +51,7 @@ describe("after today's notification was delivered", () => {
   test("a later time starts tomorrow if the app was closed for days", async () => {
     const app = await createEnabledApp();
     app.ports.clock.setTime("2027-01-12T09:00:00Z");
-    await app.relaunch();
+    await app.relaunchApp();
 
     await app.services.reminder.setReminderTime("20:00");
 
@@ -63,14 +63,14 @@ describe("after today's notification was delivered", () => {
     app.ports.clock.setTime("2027-01-09T09:00:00Z");
 
     await app.services.reminder.disableReminder();
-    await app.relaunch();
+    await app.relaunchApp();
     await app.services.reminder.setReminderTime("20:00");
     await app.services.reminder.enableReminder();
 
     expect(app.ports.reminder.listPendingNotifications()[0].date).toBe("2027-01-10");
   });
 
-  test("travelling west gives no second one", async () => {
+  test("traveling west gives no second one", async () => {
     const app = await createEnabledApp({ timeZone: "Europe/London" });
     app.ports.clock.setTime("2027-01-08T15:00:00Z");
 
@@ -133,7 +133,7 @@ test("overlapping time changes leave only the last time", async () => {
 
 test("a refusal schedules nothing", async () => {
   const app = await createReminderApp();
-  app.ports.reminder.setPromptAnswer("denied");
+  app.ports.reminder.setPromptResponse("denied");
   expect(await app.services.reminder.enableReminder()).toBe("denied");
   expect(app.ports.reminder.listPendingNotifications()).toEqual([]);
 });

@@ -14,7 +14,7 @@ async function createEnabledApp() {
     photos: createPhotos("01-08", [2021, 2022]),
     scores: { "2021-01-08.jpg": { docScore: 0.6 } },
   });
-  await app.scanComingDays();
+  await app.scanUpcomingDays();
   await app.services.reminder.enableReminder();
   return app;
 }
@@ -61,8 +61,8 @@ test("a hidden photo stays out of the count after the asset cache is rebuilt", a
   await app.hidePhoto("2022-01-08.jpg");
 
   await app.clearAssetCache();
-  await app.relaunch();
-  await app.scanAll();
+  await app.relaunchApp();
+  await app.runFullScan();
   await app.services.reminder.syncNotifications();
 
   expect(app.getPendingBody("2027-01-08")).toBe("Memories from 1 year");
@@ -113,7 +113,7 @@ test("only a changed notification is scheduled again", async () => {
 
 test("nothing is counted until Today has been scanned", async () => {
   const app = await createEnabledApp();
-  await app.relaunch();
+  await app.relaunchApp();
   const countYears = vi.spyOn(app.services.days, "countYears");
 
   startReminder(app);
@@ -126,7 +126,7 @@ test("opening the app extends the schedule", async () => {
   const app = await createEnabledApp();
   app.ports.clock.setTime("2027-02-08T06:00:00Z");
 
-  await app.relaunch();
+  await app.relaunchApp();
   startReminder(app);
   completeDayScan(app);
   await runDelayedSync();
@@ -136,7 +136,7 @@ test("opening the app extends the schedule", async () => {
 
 test("a permission granted in the system settings takes effect on resume", async () => {
   const app = await createReminderApp();
-  app.ports.reminder.setPromptAnswer("denied");
+  app.ports.reminder.setPromptResponse("denied");
   await app.services.reminder.enableReminder();
   startReminder(app);
   completeDayScan(app);
@@ -163,7 +163,7 @@ test("the backfill of a fresh install fills in the count of day 60", async () =>
 
 test("an import updates the count", async () => {
   const app = await createReminderApp({ photos: createPhotos("01-08", [2019]) });
-  await app.scanComingDays();
+  await app.scanUpcomingDays();
   await app.services.reminder.enableReminder();
   app.startServices();
   const files = toPickedFiles(await createPlainExport(1));

@@ -77,9 +77,9 @@ describe("dates in a scanned library", () => {
       timeZone,
       photos: [{ takenAt: "2022-12-19T21:30:00-05:00" }],
     });
-    await app.scanAll("2027-12-20");
+    await app.runFullScan("2027-12-20");
     expect(await app.listMemories("2027-12-20")).toEqual([]);
-    await app.scanAll("2027-12-19");
+    await app.runFullScan("2027-12-19");
     const [{ asset }] = await app.listMemories("2027-12-19");
     expect(formatCaptureTime(asset, true)).toBe("21:30");
   });
@@ -88,9 +88,9 @@ describe("dates in a scanned library", () => {
     const app = await createScriptedApp({
       photos: [{ fileName: "a.jpg", createdAt: Date.parse("2022-01-08T23:00:00Z") }],
     });
-    await app.scanAll();
+    await app.runFullScan();
     app.ports.clock.setTimeZone("Asia/Tokyo");
-    await app.scanAll();
+    await app.runFullScan();
     expect(await app.listShownFileNames()).toEqual(["a.jpg"]);
   });
 
@@ -98,7 +98,7 @@ describe("dates in a scanned library", () => {
     const app = await createScriptedApp({
       photos: [{ fileName: "IMG-20200615-WA0003.jpg", createdAt: 0 }],
     });
-    await app.scanAll("2027-06-15");
+    await app.runFullScan("2027-06-15");
     const [{ asset }] = await app.listMemories("2027-06-15");
     expect(formatCaptureTime(asset, true)).toBeNull();
   });
@@ -107,7 +107,7 @@ describe("dates in a scanned library", () => {
     "leaves a photo with createdAt %s undated",
     async (createdAt) => {
       const app = await createScriptedApp({ photos: [{ createdAt }] });
-      await app.scanAll("2027-01-01");
+      await app.runFullScan("2027-01-01");
       expect(await app.services.database.queryRows("SELECT taken_at, year FROM assets")).toEqual([
         { taken_at: null, year: null },
       ]);

@@ -37,7 +37,7 @@ async function scanUntilKilled(app, statementLimit: number) {
           : runMethod(...parameters);
       });
     }
-    app.scanAll().then(resolve, reject);
+    app.runFullScan().then(resolve, reject);
   });
   vi.restoreAllMocks();
   // SQLite discards an open transaction when its process dies.
@@ -58,9 +58,9 @@ it("a scan killed at random points resumes to the same result", async () => {
         const app = await createScriptedApp({ photos: PHOTOS });
         for (const statementLimit of statementLimits) {
           await scanUntilKilled(app, statementLimit);
-          await app.relaunch();
+          await app.relaunchApp();
         }
-        await app.scanAll();
+        await app.runFullScan();
         expect(await readAssetRows(app)).toEqual(expected);
       },
     ),

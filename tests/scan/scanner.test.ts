@@ -17,7 +17,7 @@ const OTHER_PHOTOS = range(2 * PAGE_SIZE + 100).map((index) => ({
 
 async function createScannedApp(photos = PHOTOS) {
   const app = await createScriptedApp({ photos });
-  await app.scanAll();
+  await app.runFullScan();
   return app;
 }
 
@@ -97,7 +97,7 @@ describe("scanning a day", () => {
       photos: [{ ...PHOTOS[0], isOffloaded: true }, ...PHOTOS.slice(1)],
     });
     app.ports.network.setConnected(false);
-    await app.scanAll();
+    await app.runFullScan();
     expect(app.scoredFileNames).toEqual(["2023.jpg", "2022.jpg", "2021.jpg"]);
     expect(app.library.getCallCount("getFullImageUri")).toBe(0);
   });
@@ -140,7 +140,7 @@ describe("an unreadable photo", () => {
   it("is tried again for the year count after a relaunch", async () => {
     const app = await createScannedApp(photos);
     app.library.editPhoto(app.getLibraryId("2022.jpg"), { isUnreadable: false });
-    await app.relaunch();
+    await app.relaunchApp();
     await app.services.scanner.analyzeYearCount(TODAY);
     expect(app.scoredFileNames).toEqual(["2021.jpg", "2022.jpg"]);
   });
@@ -168,7 +168,7 @@ describe("listing the library", () => {
   it("resumes after a relaunch from the last stored page", async () => {
     const app = await createScriptedApp({ photos: OTHER_PHOTOS });
     await app.services.scanner.scanLibrary({ gate: createSinglePageGate(app) });
-    await app.relaunch();
+    await app.relaunchApp();
     const listPhotoPage = vi.spyOn(app.library, "listPhotoPage");
     await app.services.scanner.scanLibrary();
     expect(listPhotoPage).toHaveBeenCalledTimes(2);
@@ -177,13 +177,13 @@ describe("listing the library", () => {
 
   it("lists nothing and decodes nothing when the library is unchanged", async () => {
     const app = await createScannedApp([...PHOTOS, ...OTHER_PHOTOS]);
-    const countCalls = () =>
+    const getCallCounts = () =>
       ["listPhotoPage", "getPreviewUri", "readMetadata"].map(app.library.getCallCount);
-    const expected = countCalls();
-    await app.relaunch();
+    const expected = getCallCounts();
+    await app.relaunchApp();
     await app.services.scanner.scanDay(TODAY);
     await app.services.scanner.scanLibrary();
-    expect(countCalls()).toEqual(expected);
+    expect(getCallCounts()).toEqual(expected);
   });
 
   it("drops a photo that was deleted from another day", async () => {
@@ -223,7 +223,7 @@ describe("isScreenshot", () => {
     [{ fileName: "IMG_0001.PNG" }, false],
     [{ fileName: "not a screenshot.jpg" }, false],
     [{ directoryPath: "/Pictures/Screenshots and more" }, false],
-  ])("judges %j as %s", (fields, expected) => {
+  ])("classifies %j as %s", (fields, expected) => {
     expect(
       isScreenshot({
         hasScreenshotFlag: false,

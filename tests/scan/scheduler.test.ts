@@ -108,12 +108,12 @@ describe("the scan scheduler", () => {
     expect(await app.listShownFileNames()).toEqual([TODAY_PHOTO.fileName]);
   });
 
-  it("does not touch the library before access is given", async () => {
+  it("does not read the library before access is granted", async () => {
     const app = await startApp([TODAY_PHOTO], "undetermined");
     expect(app.library.getCallCount("getSummary")).toBe(0);
   });
 
-  it("scans on resume if access was given while away", async () => {
+  it("scans on resume if access was granted in the background", async () => {
     const app = await startApp([TODAY_PHOTO], "denied");
     app.library.setAccess("full");
     await resumeApp(app);

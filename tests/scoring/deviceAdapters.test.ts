@@ -56,7 +56,7 @@ function hashRun(name: string, inputs: ArrayBuffer[]) {
   return [name, ...inputs.map((input) => hash("sha256", Buffer.from(input)))];
 }
 
-function createGreyTensor(level: number) {
+function createGrayTensor(level: number) {
   return createCanvas({ data: new Uint8Array(32 * 32 * 4).fill(level), width: 32, height: 32 })
     .tensor;
 }
@@ -118,15 +118,15 @@ describe.each(PHONE_OSES)("on %s", (os) => {
 
 test("a later run does not overwrite an earlier run's outputs", async () => {
   const inference = createInference();
-  const [luma] = await inference.runModel("cellStatistics", [createGreyTensor(50)]);
-  await inference.runModel("cellStatistics", [createGreyTensor(200)]);
+  const [luma] = await inference.runModel("cellStatistics", [createGrayTensor(50)]);
+  await inference.runModel("cellStatistics", [createGrayTensor(200)]);
   expect(luma[0]).toBeCloseTo(50);
 });
 
 test("concurrent runs load a model once", async () => {
   const inference = createInference();
   await Promise.all(
-    [50, 200].map((level) => inference.runModel("cellStatistics", [createGreyTensor(level)])),
+    [50, 200].map((level) => inference.runModel("cellStatistics", [createGrayTensor(level)])),
   );
   expect(tflite.loadCount).toBe(1);
 });
@@ -134,11 +134,11 @@ test("concurrent runs load a model once", async () => {
 test("a model that failed to load is loaded again on the next run", async () => {
   const inference = createInference();
   tflite.loadError = new Error("Out of memory");
-  await expect(inference.runModel("cellStatistics", [createGreyTensor(50)])).rejects.toThrow(
+  await expect(inference.runModel("cellStatistics", [createGrayTensor(50)])).rejects.toThrow(
     "Out of memory",
   );
   tflite.loadError = null;
-  await expect(inference.runModel("cellStatistics", [createGreyTensor(50)])).resolves.toHaveLength(
+  await expect(inference.runModel("cellStatistics", [createGrayTensor(50)])).resolves.toHaveLength(
     3,
   );
 });

@@ -34,7 +34,7 @@ test.each([1, 2, 3])("the sharp frame of burst %i has the highest quality", asyn
   expect(qualities.indexOf(Math.max(...qualities))).toBe(2);
 });
 
-test("noise does not make a blurred frame win", async () => {
+test("noise does not raise a blurred frame above a sharp one", async () => {
   const scene = await drawScene(2);
   const blurredScene = await sharp(scene).blur(4).toBuffer();
   expect(await measureQuality(addNoise(scene))).toBeGreaterThan(

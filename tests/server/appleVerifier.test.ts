@@ -152,7 +152,7 @@ test("a billing grace period extends the entitlement", async () => {
   });
 });
 
-test("a renewal is picked up at expiry", async () => {
+test("a renewal is detected at expiry", async () => {
   await postProof();
   setSubscription(Status.ACTIVE, { expiresDate: EXPIRES_DATE + 365 * DAY_MS });
 
@@ -161,7 +161,7 @@ test("a renewal is picked up at expiry", async () => {
   expect((await client.get("/entitlement")).body.active).toBe(true);
 });
 
-test("a refund is picked up within an hour", async () => {
+test("a refund is detected within an hour", async () => {
   expect((await postProof()).body.active).toBe(true);
   setSubscription(Status.REVOKED, { revocationDate: Date.now() });
 

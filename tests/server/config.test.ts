@@ -35,10 +35,10 @@ test.each([
   ["STORE_ENVIRONMENT", "Xcode"],
   ["STORE_ENVIRONMENT", "LocalTesting"],
 ])("%s=%s is rejected by name, without its value", (name, value) => {
-  const parse = () => parseConfig({ DATABASE_URL, [name]: value });
+  const parseInvalidConfig = () => parseConfig({ DATABASE_URL, [name]: value });
 
-  expect(parse).toThrow(name);
-  expect(parse).not.toThrow(value);
+  expect(parseInvalidConfig).toThrow(name);
+  expect(parseInvalidConfig).not.toThrow(value);
 });
 
 test("a partial S3 configuration does not fall back to a directory", () => {

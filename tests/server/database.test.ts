@@ -6,14 +6,14 @@ import { describe, expect, onTestFinished, test } from "vitest";
 import { startDevKeepServer } from "../../dev/keepServer/startDevKeepServer";
 import { migrateDatabase } from "../../server/src/db/migrate";
 import { CRASH_RETENTION_MS, DAY_MS, SESSION_IDLE_TIMEOUT_MS } from "../../server/src/limits";
-import { createScratchDatabase } from "../support/postgres";
+import { createTemporaryDatabase } from "../support/postgres";
 import { CRASH_REPORT } from "./support/crashReport";
 import { setUpServer } from "./support/fixture";
 import { createJpeg } from "./support/images";
 import { setUpProduction } from "./support/production";
 
 test("concurrent migrations of an empty database apply each migration once", async () => {
-  const database = await createScratchDatabase();
+  const database = await createTemporaryDatabase();
   onTestFinished(database.drop);
 
   await Promise.all(range(6).map(() => migrateDatabase(database.url)));

@@ -126,7 +126,7 @@ test.each(["..", "../tokens/a", "a?b"])(
   },
 );
 
-test("a renewal is picked up at expiry", async () => {
+test("a renewal is detected at expiry", async () => {
   await postProof();
   const expiryTime = new Date(Date.now() + 395 * DAY_MS).toISOString();
   setSubscription({ lineItems: [{ productId: KEEP_PRODUCT_ID, expiryTime }] });
@@ -139,7 +139,7 @@ test("a renewal is picked up at expiry", async () => {
   });
 });
 
-test("a revocation is picked up within an hour", async () => {
+test("a revocation is detected within an hour", async () => {
   expect((await postProof()).body.active).toBe(true);
   setSubscription({ subscriptionState: "SUBSCRIPTION_STATE_EXPIRED" });
 

@@ -81,7 +81,7 @@ describe("a lost database", () => {
     expect((await client.post("/auth/login", account)).status).toBe(200);
   });
 
-  test("during a replacement's transaction leaves the old copy whole", async () => {
+  test("during a replacement's transaction leaves the old copy intact", async () => {
     const { proxy, client, account } = await startBehindProxy();
     const oldImage = await createJpeg("old");
     await client.uploadCopy("a", oldImage);

@@ -3,9 +3,9 @@ import { readdir } from "node:fs/promises";
 import { range } from "es-toolkit";
 import { afterAll, beforeAll, describe, expect, test, vi } from "vitest";
 
-import type { ScratchStorage } from "../support/keepServer";
-import { createScratchStorage } from "../support/keepServer";
-import { createJpeg, getSha256 } from "./support/images";
+import type { TemporaryStorage } from "../support/keepServer";
+import { createTemporaryStorage } from "../support/keepServer";
+import { createJpeg, computeImageSha256 } from "./support/images";
 import { KeepClient } from "./support/keepClient";
 import { WAIT_OPTIONS } from "./support/production";
 import type { ServerProcess } from "./support/serverProcess";
@@ -23,7 +23,7 @@ interface UploadHistory {
 
 describe(`after ${KILL_COUNT} SIGKILLs during concurrent uploads`, () => {
   const histories = new Map<string, UploadHistory>();
-  let storage: ScratchStorage;
+  let storage: TemporaryStorage;
   let server: ServerProcess;
   let client: KeepClient;
 
@@ -31,13 +31,16 @@ describe(`after ${KILL_COUNT} SIGKILLs during concurrent uploads`, () => {
   async function recordUpload(assetId: string, seed: string) {
     const image = await createJpeg(seed, 400, 300);
     const history = histories.get(assetId) ?? { unacknowledgedSha256s: [] };
-    history.unacknowledgedSha256s.push(getSha256(image));
+    history.unacknowledgedSha256s.push(computeImageSha256(image));
     histories.set(assetId, history);
 
     const response = await client.uploadCopy(assetId, image).catch(() => undefined);
     if (response === undefined) return false;
     expect(response.status).toBe(200);
-    histories.set(assetId, { acknowledgedSha256: getSha256(image), unacknowledgedSha256s: [] });
+    histories.set(assetId, {
+      acknowledgedSha256: computeImageSha256(image),
+      unacknowledgedSha256s: [],
+    });
     return true;
   }
 
@@ -68,7 +71,7 @@ describe(`after ${KILL_COUNT} SIGKILLs during concurrent uploads`, () => {
       if (acknowledgedSha256 === undefined || !assetId.startsWith(assetIdPrefix)) continue;
       const download = await client.downloadCopy(assetId);
       expect([acknowledgedSha256, ...unacknowledgedSha256s], assetId).toContain(
-        getSha256(download),
+        computeImageSha256(download),
       );
     }
   }
@@ -79,7 +82,7 @@ describe(`after ${KILL_COUNT} SIGKILLs during concurrent uploads`, () => {
   }
 
   beforeAll(async () => {
-    storage = await createScratchStorage();
+    storage = await createTemporaryStorage();
     server = await spawnProductionServer(storage);
     const { token } = await insertSubscriber(server.url, storage.database);
     client = new KeepClient(server, token);
@@ -108,7 +111,7 @@ describe(`after ${KILL_COUNT} SIGKILLs during concurrent uploads`, () => {
 
     expect(copies.length).toBeGreaterThan(KILL_COUNT);
     for (const { assetId, sha256 } of copies)
-      expect(getSha256(await client.downloadCopy(assetId))).toBe(sha256);
+      expect(computeImageSha256(await client.downloadCopy(assetId))).toBe(sha256);
   });
 
   test("the usage totals match the list", async () => {

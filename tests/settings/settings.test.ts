@@ -9,7 +9,7 @@ describe("settings", () => {
   it("persist across a relaunch", async () => {
     const app = await createScriptedApp();
     await app.services.settings.updateSettings({ strictness: "strict", preferPeople: false });
-    await app.relaunch();
+    await app.relaunchApp();
     expect(getSettings(app)).toMatchObject({
       strictness: "strict",
       preferPeople: false,

@@ -33,7 +33,7 @@ async function createShareApp(overrides: Partial<PhotoInput> = {}) {
     orientation: 6,
   });
   app.library.addPhoto({ ...METADATA, uri, ...overrides });
-  await app.scanAll();
+  await app.runFullScan();
   const [{ asset }] = await app.listMemories();
   // Modification times of files are real, so the clock must be too.
   app.ports.clock.setTime(Date.now());

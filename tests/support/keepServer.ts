@@ -10,22 +10,22 @@ import { createDevPurchaseProof } from "../../dev/keepServer/devPurchase";
 import type { DevKeepServer, DevKeepServerOptions } from "../../dev/keepServer/startDevKeepServer";
 import { startDevKeepServer } from "../../dev/keepServer/startDevKeepServer";
 import { DAY_MS } from "../../server/src/limits";
-import type { ScratchDatabase } from "./postgres";
-import { createScratchDatabase } from "./postgres";
+import type { TemporaryDatabase } from "./postgres";
+import { createTemporaryDatabase } from "./postgres";
 
 export interface TestAccount extends Session {
   password: string;
 }
 
 /** An empty database and an empty image directory. */
-export interface ScratchStorage {
-  database: ScratchDatabase;
+export interface TemporaryStorage {
+  database: TemporaryDatabase;
   directory: string;
   remove(): Promise<void>;
 }
 
-export async function createScratchStorage(): Promise<ScratchStorage> {
-  const database = await createScratchDatabase();
+export async function createTemporaryStorage(): Promise<TemporaryStorage> {
+  const database = await createTemporaryDatabase();
   const parentDirectory = await mkdtemp(join(tmpdir(), "perennial-keep-"));
   return {
     database,
@@ -43,7 +43,7 @@ export async function startTestKeepServer(
   options: Pick<DevKeepServerOptions, "port" | "overrides"> = {},
 ): Promise<DevKeepServer> {
   if (backend === "memory") return startDevKeepServer(options);
-  const storage = await createScratchStorage();
+  const storage = await createTemporaryStorage();
   const server = await startDevKeepServer({
     ...options,
     databaseUrl: storage.database.url,

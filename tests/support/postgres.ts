@@ -5,7 +5,7 @@ import { Client } from "pg";
 const ADMIN_DATABASE_URL =
   process.env.DATABASE_URL || "postgres://postgres:postgres@127.0.0.1:5432/postgres";
 
-export interface ScratchDatabase {
+export interface TemporaryDatabase {
   url: string;
   /** Runs one statement on a new connection and returns its rows. */
   query(text: string, values?: unknown[]): Promise<any[]>;
@@ -28,7 +28,7 @@ async function runQuery(databaseUrl: string, text: string, values?: unknown[]) {
 }
 
 /** Creates an empty database on the server at DATABASE_URL, whose role needs CREATEDB. */
-export async function createScratchDatabase(): Promise<ScratchDatabase> {
+export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   const name = `perennial_test_${randomBytes(8).toString("hex")}`;
   await runQuery(ADMIN_DATABASE_URL, `CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`);
   const url = new URL(ADMIN_DATABASE_URL);

@@ -49,10 +49,10 @@ export async function createScriptedApp({
     startServices: () => onTestFinished(startServices(app.services)),
     clearAssetCache: () => app.services.database.executeScript("DELETE FROM assets"),
 
-    async relaunch() {
+    async relaunchApp() {
       app.services = await createServices(ports, scorer);
     },
-    async scanAll(date = app.getToday()) {
+    async runFullScan(date = app.getToday()) {
       await app.services.scanner.scanDay(date);
       await app.services.scanner.scanLibrary({ isForced: true });
       await app.services.scanner.analyzeDay(date);

@@ -50,7 +50,7 @@ export async function createWidgetApp(options: Options = {}) {
       return stopSync;
     },
     async finishTodayScan() {
-      await app.scanAll();
+      await app.runFullScan();
       app.services.store.dispatch(setDayScanResult({ date: app.getToday(), result: "complete" }));
       await flushPromises();
     },
@@ -66,7 +66,7 @@ export async function createWidgetApp(options: Options = {}) {
 /** Returns an app whose widget has been published after a scan of today and tomorrow. */
 export async function createSyncedWidgetApp(options: Options = {}) {
   const app = await createWidgetApp(options);
-  await app.scanAll("2027-01-09");
+  await app.runFullScan("2027-01-09");
   await app.finishTodayScan();
   return Object.assign(app, { stopSync: await app.startSync() });
 }

@@ -58,7 +58,7 @@ test("the last prepared photo is replaced by a message after its day", async () 
   const app = await createWidgetApp({
     photos: [{ fileName: "next-week.jpg", takenAt: "2022-01-15T10:00:00Z" }],
   });
-  await app.scanAll("2027-01-15");
+  await app.runFullScan("2027-01-15");
   await app.finishTodayScan();
   await app.startSync();
   expect(app.getDisplayedContent("2027-01-15T23:59:59Z")).toBe("next-week.jpg");

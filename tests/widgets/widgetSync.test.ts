@@ -45,7 +45,7 @@ describe("immediate removal", () => {
     const app = await createSyncedWidgetApp();
     app.stopSync();
     app.library.setAccess("denied");
-    await app.relaunch();
+    await app.relaunchApp();
     await app.startSync();
     expect(await app.listSavedFileNames()).toEqual([]);
   });
@@ -53,7 +53,7 @@ describe("immediate removal", () => {
   test("hiding does not wait for today's scan", async () => {
     const app = await createSyncedWidgetApp();
     app.stopSync();
-    await app.relaunch();
+    await app.relaunchApp();
     await app.startSync();
     await app.hidePhoto("best.jpg");
     await flushPromises();
@@ -157,7 +157,7 @@ describe("scheduling", () => {
     const app = await createSyncedWidgetApp();
     app.stopSync();
     app.encodeJpeg.mockClear();
-    await app.relaunch();
+    await app.relaunchApp();
     await app.startSync();
     await app.finishTodayScan();
     expect(app.encodeJpeg).not.toHaveBeenCalled();

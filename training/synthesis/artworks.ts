@@ -144,7 +144,7 @@ export function drawChildDrawing({ random }: Pick<SynthesisContext, "random">): 
   return { width: 800, height: 580, elements };
 }
 
-/** A painting or photo in a wooden, gilt or coloured frame. */
+/** A painting or photo in a wooden, gilt or colored frame. */
 export function drawFramedPicture(context: SynthesisContext): Drawing {
   const { random } = context;
   const [width, height] = random.pickItem([

@@ -7,7 +7,7 @@ import {
   photographSubject,
   pickFrameSize,
   pickPlacement,
-  placeSubject,
+  compositeSubject,
 } from "./composition";
 import { drawFingers, drawLaptop, drawMonitor, drawPhone } from "./devices";
 import { drawLauncherInterface } from "./interfaces";
@@ -61,7 +61,12 @@ export const composeScannedReceipt: Composer = async (context) => {
 export const composeRoom: Composer = async (context) => {
   const frame = await renderDrawing(drawSurface(context.random, pickFrameSize(context.random)));
   const coverSize = Math.max(frame.width, frame.height) / Math.min(frame.width, frame.height);
-  return placeSubject(frame, drawRoom(context), coverSize * 1.25, pickPlacement(context.random, 1));
+  return compositeSubject(
+    frame,
+    drawRoom(context),
+    coverSize * 1.25,
+    pickPlacement(context.random, 1),
+  );
 };
 
 function drawSign({ random }: SynthesisContext): Drawing {
@@ -97,7 +102,7 @@ export const composeIncidentalClutter: Composer = async (context) => {
     centerX: random.nextFloat(0.2, 0.8),
     centerY: random.nextFloat(0.55, 0.8),
   };
-  return placeSubject(
+  return compositeSubject(
     await decodePhoto(pickMemoryPhoto(context)),
     draw(context),
     random.nextFloat(0.22, 0.45),
@@ -173,7 +178,7 @@ export function composeOutdoors(
       pickFrameSize(random, 0.3),
       1,
     );
-    return placeSubject(
+    return compositeSubject(
       frame,
       draw(context),
       random.nextFloat(...sizeRange),
@@ -185,7 +190,7 @@ export function composeOutdoors(
 export const composeScreenInRoom: Composer = async (context) => {
   const { random } = context;
   const draw = random.pickItem([drawLaptop, drawMonitor]);
-  return placeSubject(
+  return compositeSubject(
     await composeRoom(context),
     draw(context),
     random.nextFloat(0.8, 1.15),

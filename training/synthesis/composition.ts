@@ -72,7 +72,7 @@ function createBackground(context: SynthesisContext, frameSize: ImageSize): Prom
 }
 
 /** Draws `subject` over `frame`. `size` is 1 if the subject just fits the frame. */
-export async function placeSubject(
+export async function compositeSubject(
   frame: Raster,
   subject: Drawing | Raster,
   size: number,
@@ -103,7 +103,7 @@ export async function photographSubject(
   const cropFactor = isPortrait === frame.height > frame.width ? 1 : random.nextFloat(1.1, 1.5);
   // Drawings are rendered larger than needed, because bilinear sampling softens them.
   const placement = pickPlacement(random, 0.8);
-  return placeSubject(frame, subject, random.nextFloat(...sizeRange) * cropFactor, {
+  return compositeSubject(frame, subject, random.nextFloat(...sizeRange) * cropFactor, {
     ...placement,
     rotation: placement.rotation + (isSideways ? Math.PI / 2 : 0),
     curl: random.nextFloat(-maxCurl, maxCurl),

@@ -4,7 +4,7 @@ import { drawPhoto, drawRectangle, pickColor, repeatElements } from "./svg";
 import type { TextStyle } from "./text";
 import { drawTextBlock, drawTextLine } from "./text";
 import type { Theme } from "./views";
-import { drawIconRow, drawListView, drawPhotoView, pickTheme, VIEW_DRAWERS } from "./views";
+import { drawIconRow, drawListView, drawPhotoView, pickTheme, VIEW_DRAW_FUNCTIONS } from "./views";
 
 function drawWindow(context: SynthesisContext, box: Box, theme: Theme): string {
   const { random } = context;
@@ -27,7 +27,7 @@ function drawWindow(context: SynthesisContext, box: Box, theme: Theme): string {
           text: smallText,
         })
       : "",
-    random.pickItem(VIEW_DRAWERS)(
+    random.pickItem(VIEW_DRAW_FUNCTIONS)(
       context,
       [left + sidebarWidth, viewTop, width - sidebarWidth, viewHeight],
       theme,
@@ -69,7 +69,7 @@ export function drawPhoneInterface(context: SynthesisContext, box: Box): string 
   const { random } = context;
   const [left, top, width, height] = box;
   const theme = pickTheme(random);
-  const drawView = random.nextBoolean(0.4) ? drawPhotoView : random.pickItem(VIEW_DRAWERS);
+  const drawView = random.nextBoolean(0.4) ? drawPhotoView : random.pickItem(VIEW_DRAW_FUNCTIONS);
   return [
     drawRectangle(box, theme.background, 26),
     drawTextLine(random, left + 25, top + 12, 50, theme.text),

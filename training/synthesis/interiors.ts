@@ -144,13 +144,13 @@ function drawFurnishing(context: SynthesisContext, box: Box): string {
 /** An irregular cut-out of a photo, which has the texture of a real object. */
 function drawCutout(context: SynthesisContext, x: number, y: number, radius: number): string {
   const { random } = context;
-  const nextLength = (min: number, max: number): number => radius * random.nextFloat(min, max);
+  const pickLength = (min: number, max: number): number => radius * random.nextFloat(min, max);
   const shape = repeatElements(random.nextInteger(1, 5), () =>
     drawEllipse(
-      x + nextLength(-0.4, 0.4),
-      y + nextLength(-0.4, 0.4),
-      nextLength(0.2, 0.6),
-      nextLength(0.2, 0.6),
+      x + pickLength(-0.4, 0.4),
+      y + pickLength(-0.4, 0.4),
+      pickLength(0.2, 0.6),
+      pickLength(0.2, 0.6),
       "#0004",
     ),
   );

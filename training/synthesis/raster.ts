@@ -11,7 +11,7 @@ export interface Raster extends ImageSize {
 }
 
 export interface Placement {
-  /** Position of the layer's centre as fractions of the target's size. */
+  /** Position of the layer's center as fractions of the target's size. */
   centerX: number;
   centerY: number;
   /** Target pixels for each layer pixel. */
@@ -79,11 +79,11 @@ export interface Lighting {
   glare: number;
   /** From 0, for none, to 1, for a uniform white. */
   haze: number;
-  /** 0 is greyscale and 1 is unchanged. */
+  /** 0 is grayscale and 1 is unchanged. */
   saturation: number;
 }
 
-/** Adds uneven light, a shadow, a colour cast, noise and blur, and returns a JPEG file. */
+/** Adds uneven light, a shadow, a color cast, noise and blur, and returns a JPEG file. */
 export function simulateCamera(
   random: Random,
   { data, width, height }: Raster,
@@ -108,9 +108,9 @@ export function simulateCamera(
       (exposure * (1 - shadow)) / (1 + falloff * ((x - lightX) ** 2 + (y - lightY) ** 2));
     const reflection = glare / (1 + glareFalloff * ((x - glareX) ** 2 + (y - glareY) ** 2));
     const offset = reflection + 255 * haze + random.nextFloat(-noiseAmplitude, noiseAmplitude);
-    const grey = 0.3 * data[pixel * 4] + 0.59 * data[pixel * 4 + 1] + 0.11 * data[pixel * 4 + 2];
+    const luma = 0.3 * data[pixel * 4] + 0.59 * data[pixel * 4 + 1] + 0.11 * data[pixel * 4 + 2];
     for (let channel = 0; channel < 3; channel += 1) {
-      const value = grey + (data[pixel * 4 + channel] - grey) * saturation;
+      const value = luma + (data[pixel * 4 + channel] - luma) * saturation;
       output[pixel * 3 + channel] = (value * light * (1 - haze) + offset) * gains[channel];
     }
   }

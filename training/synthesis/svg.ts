@@ -45,7 +45,7 @@ export function pickVividColor(random: Random): string {
   return formatHsl(random.nextFloat(0, 360), random.nextFloat(45, 90), random.nextFloat(35, 62));
 }
 
-/** Mostly the browns, beiges and greys of interiors. */
+/** Mostly the browns, beiges and grays of interiors. */
 export function pickInteriorColor(random: Random, minLightness = 8, maxLightness = 90): string {
   if (random.nextBoolean(0.3)) return pickColor(random, 45, minLightness, maxLightness);
   return formatHsl(

@@ -197,7 +197,7 @@ export const drawPhotoView: ViewDrawer = (context, [left, top, width, height], {
   );
 };
 
-export const VIEW_DRAWERS = [
+export const VIEW_DRAW_FUNCTIONS = [
   drawCodeView,
   drawArticleView,
   drawArticleView,

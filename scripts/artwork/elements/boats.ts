@@ -4,14 +4,14 @@ import {
   fillBox,
   fillCircle,
   fillPath,
-  placeGroup,
+  transformGroup,
   repeatElements,
   strokePath,
 } from "../svg";
 
 /** About 220 tall, with the origin on the waterline. */
 export function drawSailboat(placement: Placement): string {
-  return placeGroup(placement, [
+  return transformGroup(placement, [
     drawDab([-110, 4], 230, 9, 0, "#24486655"),
     fillPath("M-4 -214Q-52 -130 -78 -34H-4Z", "#fff8ea"),
     fillPath("M4 -196Q66 -120 80 -30L8 -36Q22 -110 4 -196Z", "#f6d9bc"),
@@ -22,7 +22,7 @@ export function drawSailboat(placement: Placement): string {
 
 /** About 260 long, with the origin on the waterline. */
 export function drawFishingBoat(placement: Placement): string {
-  return placeGroup(placement, [
+  return transformGroup(placement, [
     strokePath("M36 -40V-196M-60 -110V-150M36 -70L-10 -140", "#3a3446", 4),
     strokePath("M130 -66L36 -190 -60 -148 -118 -48", "#3a3446aa", 1.4),
     fillPath("M37 -196l30 8 -30 9Z", "#d9452f"),

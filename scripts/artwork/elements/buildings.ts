@@ -8,7 +8,7 @@ import {
   fillBox,
   fillCircle,
   fillPath,
-  placeGroup,
+  transformGroup,
   repeatElements,
   strokePath,
 } from "../svg";
@@ -36,7 +36,7 @@ export function drawTownHouse(
   roofColor: Color,
 ): string {
   const left = -random.nextFloat(52, 78);
-  return placeGroup(placement, [
+  return transformGroup(placement, [
     fillBox([left, 0, 64 - left, 190], wallColor),
     drawWindowGrid(random, [left + 4, 10, 18 - left, 160], random.nextInteger(3, 4), 5, [
       "#4a5470",
@@ -61,7 +61,7 @@ export function drawTownHouse(
 
 /** About 130 wide and 270 tall, with the origin at the base of the dome. */
 export function drawDomedChurch(placement: Placement): string {
-  return placeGroup(placement, [
+  return transformGroup(placement, [
     fillPath(
       "M-70 200V62H-52V0H-47C-47 -36 -28 -56 -11 -61V-84Q0 -104 11 -84V-61C28 -56 47 -36 47 0H52V62H70V200Z",
       "#fff1dc",
@@ -86,7 +86,7 @@ function drawLitWindow(x: number, y: number): string {
 
 /** A timber cabin under snow, about 280 wide, with the origin at the middle of its base. */
 export function drawCabin(placement: Placement, wallColor: Color): string {
-  return placeGroup(placement, [
+  return transformGroup(placement, [
     fillPath("M-130 0V-84L-68 -150 -6 -84V0Z", wallColor),
     fillBox([-6, -86, 136, 86], mixColors(wallColor, "#2a1c40", 0.36)),
     strokePath(
@@ -114,7 +114,7 @@ export function drawCabin(placement: Placement, wallColor: Color): string {
 
 /** Lit from inside, about 300 wide, with the origin at the middle of its base. */
 export function drawTent(placement: Placement): string {
-  return placeGroup(placement, [
+  return transformGroup(placement, [
     drawGlow([-20, 0], 290, "#ffa040", 0.7, 0.3),
     drawGlow([0, -60], 230, "#ffa040", 0.35),
     fillPath(

@@ -1,6 +1,6 @@
 import type { Color } from "../paint";
 import type { Placement } from "../svg";
-import { placeGroup, strokePath } from "../svg";
+import { transformGroup, strokePath } from "../svg";
 
 const GLYPH_ADVANCE = 6;
 
@@ -42,7 +42,7 @@ export function drawLettering(placement: Placement, text: string, color: Color):
     const pathData = GLYPHS[character];
     if (pathData === undefined)
       throw new Error(`GLYPHS has no entry for "${character}" in text "${text}"`);
-    return placeGroup({ x: index * GLYPH_ADVANCE, y: 0 }, [strokePath(pathData, color, 1)]);
+    return transformGroup({ x: index * GLYPH_ADVANCE, y: 0 }, [strokePath(pathData, color, 1)]);
   });
-  return placeGroup(placement, glyphs);
+  return transformGroup(placement, glyphs);
 }

@@ -1,7 +1,7 @@
 import type { Color, Gradient } from "../paint";
 import { createLinearGradient, mixColors } from "../paint";
 import type { Placement } from "../svg";
-import { fillBox, fillEllipse, fillPath, placeGroup, strokePath } from "../svg";
+import { fillBox, fillEllipse, fillPath, transformGroup, strokePath } from "../svg";
 
 export interface Person {
   topColor: Color;
@@ -74,7 +74,7 @@ export function drawStandingPerson(placement: Placement, person: Person): string
   const torso = hasDress
     ? "M-9 -80Q0 -85 9 -80L6.5 -62Q14 -46 18 -28Q2 -21 -14 -27Q-12 -46 -6.5 -62Z"
     : "M-10 -80Q0 -85.5 10 -80Q9 -62 10.4 -48Q0 -45 -10.4 -48Q-9 -62 -10 -80Z";
-  return placeGroup(placement, [
+  return transformGroup(placement, [
     legs,
     strokePath("M-5.5 -1h2.5M4.5 -3h2.5", "#2a2026", 3.2),
     strokePath(`M-13 -62L-12.5 -49${rightArm.forearm}`, skinColor, 3.7),
@@ -85,19 +85,19 @@ export function drawStandingPerson(placement: Placement, person: Person): string
       ? fillBox([-8, -79, 16, 25], createFabricPaint(backpackColor), 5) +
         fillBox([-5, -66, 10, 8], "#00000026", 2)
       : "",
-    placeGroup({ x: 0, y: -83 }, [drawHead(person)]),
+    transformGroup({ x: 0, y: -83 }, [drawHead(person)]),
   ]);
 }
 
 /** Seen from behind and facing right, 56 tall, with the origin on the seat. */
 export function drawSeatedPerson(placement: Placement, person: Person): string {
-  return placeGroup(placement, [
+  return transformGroup(placement, [
     strokePath("M4 -5L21 -17 29 -3", person.legColor ?? DEFAULT_LEG_COLOR, 7.5),
     strokePath("M8 -33Q14 -22 22 -21", mixColors(person.topColor, "#2a2048", 0.2), 5.6),
     fillPath(
       "M-8 -36Q2 -41 10 -36Q13 -18 11 -1Q0 3 -12 -1Q-15 -24 -8 -36Z",
       createFabricPaint(person.topColor),
     ),
-    placeGroup({ x: 1.5, y: -38, rotation: 5 }, [drawHead(person)]),
+    transformGroup({ x: 1.5, y: -38, rotation: 5 }, [drawHead(person)]),
   ]);
 }

@@ -5,7 +5,7 @@ import { formatPolyline, pickPoint, samplePolyline } from "../geometry";
 import type { Color } from "../paint";
 import type { Random } from "../scene";
 import type { Placement } from "../svg";
-import { drawDab, fillCircle, fillEllipse, fillPath, placeGroup, repeatElements } from "../svg";
+import { drawDab, fillCircle, fillEllipse, fillPath, transformGroup, repeatElements } from "../svg";
 
 /** A conifer as one polygon, for distant trees. */
 function drawPineSilhouette(random: Random, [x, y]: Point, height: number, color: Color): string {
@@ -64,8 +64,8 @@ export function drawPine(
       `M${x - height * 0.016} ${y}L${x} ${y - height * 1.03}L${x + height * 0.016} ${y}Z`,
       color,
     ),
-    ...placements.map((placement) => placeGroup(placement, [branch])),
-    ...placements.map((placement) => placeGroup(placement, [drawHighlight()])),
+    ...placements.map((placement) => transformGroup(placement, [branch])),
+    ...placements.map((placement) => transformGroup(placement, [drawHighlight()])),
   ].join("");
 }
 
@@ -140,7 +140,7 @@ export function drawFlowers(
   return repeatElements(count, () => {
     const [x, y] = pickPoint(random, box);
     const color = random.pickItem(petalColors);
-    return placeGroup(
+    return transformGroup(
       {
         x,
         y,
@@ -190,7 +190,7 @@ export function drawPalm(
       );
     });
   });
-  return placeGroup(placement, [
+  return transformGroup(placement, [
     fillPath("M-11 0Q-6 -170 25 -312H36Q10 -170 11 0Z", trunkColor),
     fronds,
   ]);

@@ -11,7 +11,7 @@ import {
   fillCircle,
   fillEllipse,
   fillPath,
-  placeGroup,
+  transformGroup,
   repeatElements,
 } from "../svg";
 
@@ -43,7 +43,7 @@ export function drawCumulus(
       }) + fillPath(`M-180 0Q-90 -10 -20 ${-height * 0.8}Q50 -10 190 0Z`, paint)
     );
   }
-  return placeGroup(placement, [
+  return transformGroup(placement, [
     clipGroup("M-240 -200H240V-4Q0 8 -240 -4Z", [
       drawBillows(120, [lightColor, lightColor, shadeColor]),
       drawBillows(46, [mixColors(lightColor, shadeColor, 0.3), shadeColor]),
@@ -84,7 +84,7 @@ export function drawBirds(random: Random, box: Box, count: number, color: Color)
   return repeatElements(count, (index) => {
     const x = left + (width * (index + 0.5)) / count;
     const y = top + random.nextFloat(0, height);
-    return placeGroup(
+    return transformGroup(
       { x, y, scale: random.nextFloat(0.45, 1), rotation: random.nextFloat(-22, 22) },
       [bird],
     );

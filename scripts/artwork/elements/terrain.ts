@@ -4,7 +4,7 @@ import type { Color, Paint } from "../paint";
 import { createVerticalGradient, setOpacity } from "../paint";
 import type { Random } from "../scene";
 import type { Placement } from "../svg";
-import { clipGroup, drawDab, fillPath, placeGroup, repeatElements } from "../svg";
+import { clipGroup, drawDab, fillPath, transformGroup, repeatElements } from "../svg";
 
 /** Larger than any canvas. */
 const OFF_CANVAS = 2000;
@@ -114,7 +114,7 @@ export function drawRock(
 ): string {
   const outline = `M${roughenPolyline(random, "-52,0 -38,-34 -4,-50 34,-36 54,0 0,6 -52,0", 0.14, 2)}Z`;
   const litFace = `M${roughenPolyline(random, "-60,-4 -18,-20 8,-24 30,-60", 0.2, 2)}H-60Z`;
-  return placeGroup(placement, [
+  return transformGroup(placement, [
     fillPath(outline, shadeColor),
     clipGroup(outline, [fillPath(litFace, lightColor)]),
   ]);

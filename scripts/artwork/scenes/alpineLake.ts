@@ -5,7 +5,7 @@ import { drawMountain, drawReflection, drawRipples, drawRock } from "../elements
 import { createVerticalGradient } from "../paint";
 import type { Random, Scene } from "../scene";
 import { PORTRAIT } from "../scene";
-import { drawDab, drawGlow, fillBox, fillPath, placeGroup, strokePath } from "../svg";
+import { drawDab, drawGlow, fillBox, fillPath, transformGroup, strokePath } from "../svg";
 
 const PEAK_PALETTE = { rock: "#e9a583", shadow: "#3f5688b8", snow: "#fff3e0", haze: "#8fb0bd" };
 const DISTANT_PALETTE = { rock: "#dcb4a6", shadow: "#7a8fb499", snow: "#fdeedd", haze: "#b9c8cb" };
@@ -38,7 +38,7 @@ function drawCanoe(): string {
     strokePath("M-26 -68L-62 -8M88 -64L60 -8", "#e9c28a", 4),
     strokePath("M-57 -16L-66 -1M64 -16L57 -1", "#e9c28a", 10),
   ];
-  return placeGroup({ x: 470, y: 965, scale: 1.12 }, [
+  return transformGroup({ x: 470, y: 965, scale: 1.12 }, [
     `<g transform="scale(1 -0.7)" opacity="0.26">${canoe.join("")}</g>`,
     drawDab([-250, 6], 440, 5, 0, "#d8f3e6b0"),
     ...canoe,

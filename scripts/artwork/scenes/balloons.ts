@@ -12,7 +12,7 @@ import {
   drawGlow,
   fillCircle,
   fillPath,
-  placeGroup,
+  transformGroup,
   repeatElements,
   strokePath,
 } from "../svg";
@@ -23,7 +23,7 @@ const GORE_COUNT = 10;
 function drawBalloon(placement: Placement, colors: readonly Color[]): string {
   const traceGore = (from: number, to: number): string =>
     `M0 -104C${from * 62} -104 ${from * 100} -62 ${from * 100} -12C${from * 100} 44 ${from * 46} 84 ${from * 20} 122H${to * 20}C${to * 46} 84 ${to * 100} 44 ${to * 100} -12C${to * 100} -62 ${to * 62} -104 0 -104Z`;
-  return placeGroup(placement, [
+  return transformGroup(placement, [
     strokePath("M-19 122L-12 152M19 122L12 152", "#4a2c34", 1.2),
     repeatElements(GORE_COUNT, (index) =>
       fillPath(

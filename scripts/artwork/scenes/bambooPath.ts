@@ -14,7 +14,7 @@ import {
   fillCircle,
   fillEllipse,
   fillPath,
-  placeGroup,
+  transformGroup,
   repeatElements,
   strokePath,
 } from "../svg";
@@ -29,7 +29,7 @@ function drawStalk(random: Random, [x, y]: Point, width: number, color: Color): 
     (index) =>
       `M${-width / 2} ${-(index + 0.8) * segmentLength}q${width / 2} ${width * 0.14} ${width} 0`,
   );
-  return placeGroup(
+  return transformGroup(
     { x, y, rotation: (450 - x) / 130 + random.nextFloat(-1.8, 1.8), isMirrored: x > 450 },
     [
       fillBox([-width / 2, -1400, width, 1400], color),
@@ -82,7 +82,7 @@ function drawGroveRow(random: Random, row: number): string {
 }
 
 function drawWalker(): string {
-  return placeGroup({ x: 452, y: 1050, scale: 1.12 }, [
+  return transformGroup({ x: 452, y: 1050, scale: 1.12 }, [
     fillEllipse([0, 14], 56, 16, "#1c463c44"),
     strokePath("M-10 0h8M8 -3h8", "#fff6e4", 8),
     fillPath(
@@ -94,7 +94,7 @@ function drawWalker(): string {
     ),
     fillBox([-25, -142, 50, 24], "#e8b04c"),
     fillBox([-16, -150, 32, 40], "#f9d27c", 6),
-    placeGroup({ x: 6, y: -208, rotation: 14 }, [
+    transformGroup({ x: 6, y: -208, rotation: 14 }, [
       fillEllipse([0, 0], 88, 56, createVerticalGradient(-56, 56, ["#f66a40", "#cc3028"])),
       strokePath(
         repeatElements(

@@ -13,7 +13,7 @@ import {
   fillBox,
   fillEllipse,
   fillPath,
-  placeGroup,
+  transformGroup,
   repeatElements,
   strokePath,
 } from "../svg";
@@ -22,7 +22,7 @@ const SHORELINE = "M-20 800C160 830 260 770 440 790S720 740 920 750";
 
 function drawParasol(): string {
   const edges = [-200, -150, -58, 58, 150, 200];
-  return placeGroup({ x: 610, y: 1075, rotation: -9 }, [
+  return transformGroup({ x: 610, y: 1075, rotation: -9 }, [
     strokePath("M0 0V-392", "#7c5440", 7),
     repeatElements(5, (index) => {
       const [left, right] = [edges[index], edges[index + 1]];
@@ -58,7 +58,7 @@ export const beach: Scene = {
     drawCumulus(random, { x: 130, y: 480, scale: 0.9 }, "#fffcf2", "#d8eae0"),
     drawRidge(random, "520,522 660,480 780,440 900,456", "#5c9ca4"),
     fillBox([0, 520, 900, 680], createVerticalGradient(760, 1200, ["#fbe8c0", "#f2cc94"])),
-    placeGroup({ x: 0, y: 22 }, [strokePath(SHORELINE, "#dcc49c", 44)]),
+    transformGroup({ x: 0, y: 22 }, [strokePath(SHORELINE, "#dcc49c", 44)]),
     fillPath(
       `${SHORELINE}V520H-20Z`,
       createVerticalGradient(520, 810, ["#14749c", "#1ca4b0", "#5cd0c0", "#c4ecd0"]),

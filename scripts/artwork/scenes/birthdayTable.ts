@@ -14,7 +14,7 @@ import {
   fillCircle,
   fillEllipse,
   fillPath,
-  placeGroup,
+  transformGroup,
   repeatElements,
   strokePath,
 } from "../svg";
@@ -37,7 +37,7 @@ function drawBunting(start: Point, end: Point): string {
 }
 
 function drawPartyBalloon(placement: Placement, color: Color): string {
-  return placeGroup(placement, [
+  return transformGroup(placement, [
     strokePath("M0 90Q-20 200 4 300T0 520", "#f8e6c888", 2),
     fillPath(
       "M0 88C-50 76 -74 24 -72 -12C-68 -106 68 -106 72 -12C74 24 50 76 0 88l9 14h-18Z",
@@ -48,7 +48,7 @@ function drawPartyBalloon(placement: Placement, color: Color): string {
 }
 
 function drawArm(isMirrored: boolean): string {
-  return placeGroup({ x: 0, y: 0, isMirrored }, [
+  return transformGroup({ x: 0, y: 0, isMirrored }, [
     strokePath("M100 136Q156 128 176 50", SKIN_COLOR, 31),
     fillCircle([180, 34], 22, SKIN_COLOR),
     strokePath(
@@ -62,18 +62,18 @@ function drawArm(isMirrored: boolean): string {
 
 function drawChild(): string {
   const drawSide = (isMirrored: boolean): string =>
-    placeGroup({ x: 0, y: 0, isMirrored }, [
+    transformGroup({ x: 0, y: 0, isMirrored }, [
       drawGlow([50, 30], 34, "#e8503c", 0.6),
       strokePath("M20 4Q33 -11 47 4", HAIR_COLOR, 5),
       strokePath("M22 -24Q34 -31 46 -25", HAIR_COLOR, 3),
     ]);
-  return placeGroup({ x: 500, y: 440, scale: 1.06 }, [
+  return transformGroup({ x: 500, y: 440, scale: 1.06 }, [
     drawArm(false),
     drawArm(true),
     fillPath("M-104 330Q-104 120 -46 96H46Q104 120 104 330Z", DRESS_COLOR),
     fillBox([-24, 50, 48, 64], "#c47c54", 22),
     fillPath("M0 112Q-36 146 -60 100L-24 90ZM0 112Q36 146 60 100L24 90Z", "#fff4e0"),
-    placeGroup({ x: 0, y: 0, rotation: -6 }, [
+    transformGroup({ x: 0, y: 0, rotation: -6 }, [
       repeatElements(13, (index) =>
         fillCircle(
           [92 * Math.cos(2.5 + index * 0.368), -8 + 90 * Math.sin(2.5 + index * 0.368)],
@@ -96,7 +96,7 @@ function drawChild(): string {
 }
 
 function drawCake(random: Random): string {
-  return placeGroup({ x: 500, y: 850 }, [
+  return transformGroup({ x: 500, y: 850 }, [
     fillEllipse([0, 66], 190, 22, "#6c303033"),
     fillPath("M-26 10Q-20 50 -80 62Q0 80 80 62Q20 50 26 10Z", "#3c8c88"),
     fillEllipse([0, 0], 208, 32, "#6cbcb0"),
@@ -120,7 +120,7 @@ function drawCake(random: Random): string {
     fillEllipse([0, -142], 170, 30, "#fffaec"),
     drawGlow([0, -230], 240, "#ffcc70", 0.5),
     repeatElements(5, (index) =>
-      placeGroup({ x: (index - 2) * 46, y: -146 + (index % 2) * 10 }, [
+      transformGroup({ x: (index - 2) * 46, y: -146 + (index % 2) * 10 }, [
         fillBox([-5, -66, 10, 66], index % 2 === 0 ? "#3c9c98" : "#e8583c", 3),
         drawGlow([0, -86], 44, "#fff4c0", 0.9),
         fillPath("M0 -68C-16 -74 -8 -92 1 -108C8 -92 16 -74 0 -68Z", "#fffdf0"),
@@ -137,7 +137,7 @@ function drawCake(random: Random): string {
 }
 
 function drawGift(placement: Placement, color: Color): string {
-  return placeGroup(placement, [
+  return transformGroup(placement, [
     fillEllipse([0, 0], 100, 14, "#6c303033"),
     fillBox([-74, -110, 148, 110], mixColors(color, "#402040", 0.14)),
     fillBox([-80, -128, 160, 32], color, 3),

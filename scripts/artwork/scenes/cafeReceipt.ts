@@ -3,7 +3,7 @@ import { pickPoint } from "../geometry";
 import { createLinearGradient, createVerticalGradient } from "../paint";
 import type { Random, Scene } from "../scene";
 import { PORTRAIT } from "../scene";
-import { drawDab, fillBox, fillCanvas, fillPath, placeGroup, repeatElements } from "../svg";
+import { drawDab, fillBox, fillCanvas, fillPath, transformGroup, repeatElements } from "../svg";
 
 const INK_COLOR = "#3c3a40";
 const RECEIPT_LINES = [
@@ -26,8 +26,8 @@ const RECEIPT_LINES = [
 
 function drawPaper(random: Random): string {
   const outline = `M0 0${"l10 -7 10 7".repeat(29)}Q572 520 580 1040${"l-10 7 -10 -7".repeat(29)}Q-8 520 0 0Z`;
-  return placeGroup({ x: 130, y: 100, rotation: -3.5 }, [
-    placeGroup({ x: 9, y: 11 }, [fillPath(outline, "#20100844")]),
+  return transformGroup({ x: 130, y: 100, rotation: -3.5 }, [
+    transformGroup({ x: 9, y: 11 }, [fillPath(outline, "#20100844")]),
     fillPath(
       outline,
       createLinearGradient([0, 0], [200, 1040], ["#fbf9f4", "#eeebe4", "#f8f6f0", "#e4e0d8"]),

@@ -7,16 +7,16 @@ import { parsePolyline } from "../geometry";
 import { createVerticalGradient } from "../paint";
 import type { Random, Scene } from "../scene";
 import { PORTRAIT } from "../scene";
-import { drawGlow, fillPath, placeGroup, repeatElements, strokePath } from "../svg";
+import { drawGlow, fillPath, transformGroup, repeatElements, strokePath } from "../svg";
 
 function drawFire(random: Random): string {
   const flame =
     "M0 0C-62 0 -70 -56 -44 -98Q-42 -72 -28 -68C-38 -120 -6 -140 -4 -190C26 -156 34 -126 28 -96Q44 -104 46 -126C78 -70 66 0 0 0Z";
-  return placeGroup({ x: 480, y: 1030 }, [
+  return transformGroup({ x: 480, y: 1030 }, [
     drawGlow([0, -70], 330, "#ff8c3a", 0.6),
     strokePath("M-66 12L54 -16M66 12L-54 -16", "#4a2420", 20),
     ...["#ee5a28", "#ffa436", "#fff0a8"].map((color, index) =>
-      placeGroup({ x: 0, y: -6, scale: 1 - index * 0.28, isMirrored: index === 1 }, [
+      transformGroup({ x: 0, y: -6, scale: 1 - index * 0.28, isMirrored: index === 1 }, [
         fillPath(flame, color),
       ]),
     ),
@@ -36,7 +36,7 @@ export const campfire: Scene = {
   ...PORTRAIT,
   drawLayers: (random) => [
     drawSky(760, ["#0c1636", "#182c5c", "#305484", "#7c8ca4"]),
-    placeGroup({ x: 470, y: 250, rotation: -30, scale: 1.3 }, [
+    transformGroup({ x: 470, y: 250, rotation: -30, scale: 1.3 }, [
       drawGlow([0, 0], 560, "#b49cdc", 0.5, 0.3),
       drawGlow([-90, 0], 380, "#ffe0d0", 0.3, 0.2),
       drawSpecks(random, [-440, -80, 880, 160], 420, 1.3, ["#ffffff99"]),

@@ -16,7 +16,7 @@ import {
   fillCircle,
   fillEllipse,
   fillPath,
-  placeGroup,
+  transformGroup,
   repeatElements,
   strokePath,
 } from "../svg";
@@ -29,7 +29,7 @@ function drawTiles(left: number): string {
     fillBox([left, 780, 200, 300], "#ecdcc4") +
     repeatElements(24, (index) => {
       const [column, row] = [index % 4, Math.floor(index / 4)];
-      return placeGroup({ x: left + 25 + column * 50, y: 805 + row * 50 }, [
+      return transformGroup({ x: left + 25 + column * 50, y: 805 + row * 50 }, [
         fillPath(star, (column + row) % 2 === 0 ? "#1f6c78" : "#28487c"),
         fillCircle([0, 0], 7, "#eab04c"),
       ]);
@@ -39,7 +39,7 @@ function drawTiles(left: number): string {
 }
 
 function drawMinaret(): string {
-  return placeGroup({ x: 500, y: 800 }, [
+  return transformGroup({ x: 500, y: 800 }, [
     fillPath("M-52 0V-330H-22V-400Q0 -440 22 -400V-330H52V0Z", "#f0ac7c"),
     fillPath("M22 0V-330H52V0ZM8 -330V-418L22 -400V-330Z", "#c87c68"),
     repeatElements(6, (index) => fillBox([-52 + index * 18.6, -341, 11, 12], "#f0ac7c")),
@@ -56,7 +56,7 @@ function drawMinaret(): string {
 }
 
 function drawOrangeTree(random: Random, x: number): string {
-  return placeGroup({ x, y: 1150 }, [
+  return transformGroup({ x, y: 1150 }, [
     fillEllipse([0, 0], 76, 12, "#3c1c3044"),
     strokePath("M0 -100Q-8 -170 2 -250", "#4a2c28", 9),
     fillPath(

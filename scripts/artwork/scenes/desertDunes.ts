@@ -11,7 +11,7 @@ import {
   drawGlow,
   fillCircle,
   fillPath,
-  placeGroup,
+  transformGroup,
   repeatElements,
   strokePath,
 } from "../svg";
@@ -20,7 +20,7 @@ const CARAVAN_COLOR = "#4a2430";
 
 /** A dune that is lit from the left, with an S-shaped crest below `peak`. */
 function drawDune([x, y]: Point, scale: number, lightColor: Color, shadeColor: Color): string {
-  return placeGroup({ x, y, scale }, [
+  return transformGroup({ x, y, scale }, [
     fillPath(
       "M-760 300C-380 220 -200 40 0 0C170 30 360 210 760 300V600H-760Z",
       createVerticalGradient(0, 320, [lightColor, mixColors(lightColor, shadeColor, 0.3)]),
@@ -37,7 +37,7 @@ function drawDune([x, y]: Point, scale: number, lightColor: Color, shadeColor: C
 }
 
 function drawCamel(placement: Placement, riderColor: Color, stride: number): string {
-  return placeGroup(placement, [
+  return transformGroup(placement, [
     fillPath("M-36 0L40 0 150 44 60 40Z", "#7c34383c"),
     strokePath(
       `M-34 -70l${-4 - stride} 34l${-stride} 35M-26 -70l${stride - 4} 34l${stride} 35M18 -70l${stride + 3} 34l${stride - 2} 35M14 -70l${-stride} 34l${-stride - 3} 35`,

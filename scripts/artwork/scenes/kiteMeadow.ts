@@ -6,13 +6,13 @@ import { parsePolyline } from "../geometry";
 import { createVerticalGradient } from "../paint";
 import type { Scene } from "../scene";
 import { PORTRAIT } from "../scene";
-import { fillBox, fillEllipse, fillPath, placeGroup, strokePath } from "../svg";
+import { fillBox, fillEllipse, fillPath, transformGroup, strokePath } from "../svg";
 
 function drawKite(frameIndex: number): string {
   const [x, y] = [640 + frameIndex * 3, 230 - frameIndex * 2];
   return (
     strokePath(`M452 868Q600 620 ${x} ${y}`, "#fffaf0", 1.8) +
-    placeGroup({ x, y, rotation: 24 + frameIndex }, [
+    transformGroup({ x, y, rotation: 24 + frameIndex }, [
       strokePath("M0 120C-40 170 40 200 0 250S-40 320 -6 360", "#fffaf0", 2.4),
       ...parsePolyline("-11,150 8,208 -6,258 -24,316").map(([bowX, bowY], index) =>
         fillPath(

@@ -14,7 +14,7 @@ import {
   fillBox,
   fillEllipse,
   fillPath,
-  placeGroup,
+  transformGroup,
   repeatElements,
   strokePath,
 } from "../svg";
@@ -28,7 +28,7 @@ function drawLantern([x, y]: Point, scale: number, color: Color): string {
     const halfWidth = 46 * Math.sqrt(1 - (offset / 56) ** 2);
     return `M${-halfWidth} ${70 + offset}q${halfWidth} 9 ${2 * halfWidth} 0`;
   });
-  return placeGroup({ x, y, scale }, [
+  return transformGroup({ x, y, scale }, [
     drawGlow([0, 70], 130, "#ff8a3c", 0.5),
     strokePath("M0 0V16", "#1a1428", 2.5),
     fillEllipse(
@@ -84,7 +84,7 @@ function drawFootbridge(): string {
 
 function drawFloatingLantern(random: Random, index: number): string {
   const nearness = (index / 17) ** 1.8;
-  return placeGroup(
+  return transformGroup(
     { x: 60 + ((index * 331) % 780), y: 920 + nearness * 230, scale: 0.36 + nearness * 0.8 },
     [
       drawGlow([0, -10], 100, "#ff9a44", 0.5),

@@ -12,14 +12,14 @@ import {
   drawGlow,
   fillBox,
   fillPath,
-  placeGroup,
+  transformGroup,
   repeatElements,
   strokePath,
 } from "../svg";
 
 function drawTower(random: Random): string {
   const shaft = "M-52 0L-33 -280H33L52 0Z";
-  return placeGroup({ x: 590, y: 612 }, [
+  return transformGroup({ x: 590, y: 612 }, [
     fillBox([30, -66, 150, 70], "#fbeedb"),
     fillBox([134, -66, 46, 70], "#c4bcc8"),
     fillPath("M24 -64L44 -104H158L188 -64Z", "#c84a34"),

@@ -5,7 +5,7 @@ import {
   fillCanvas,
   fillCircle,
   fillPath,
-  placeGroup,
+  transformGroup,
   repeatElements,
   strokePath,
 } from "../svg";
@@ -18,7 +18,7 @@ export const mapScreenshot: Scene = {
   height: 844,
   drawLayers: () => [
     fillCanvas("#ebe8e2"),
-    placeGroup({ x: -50, y: 40, rotation: -8 }, [
+    transformGroup({ x: -50, y: 40, rotation: -8 }, [
       fillBox([40, 160, 120, 180], "#c4e2bc"),
       strokePath(
         repeatElements(14, (index) => `M${index * 60 - 140} -60V800M-100 ${index * 60 - 20}H500`),

@@ -12,7 +12,7 @@ import {
   fillCircle,
   fillEllipse,
   fillPath,
-  placeGroup,
+  transformGroup,
   repeatElements,
   strokePath,
 } from "../svg";
@@ -60,7 +60,7 @@ function drawSkyline(
 
 function drawLatticeTower(): string {
   const outline = "M-92 0Q-24 -130 -7 -420H7Q24 -130 92 0H58Q0 -96 -58 0Z";
-  return placeGroup({ x: 810, y: WATER_Y - 30, scale: 1.06 }, [
+  return transformGroup({ x: 810, y: WATER_Y - 30, scale: 1.06 }, [
     drawGlow([0, -190], 190, "#ff8a48", 0.55, 1.8),
     clipGroup(outline, [
       fillPath(outline, "#e8562e"),
@@ -104,7 +104,7 @@ export const nightCity: Scene = {
     drawRipples(random, [785, WATER_Y + 6, 50, 240], 70, "#ff8a48bb", 100),
     fillBox([0, WATER_Y - 6, 1200, 10], "#10142f"),
     repeatElements(40, (index) => drawGlow([index * 30 + 12, WATER_Y - 9], 15, "#ffe0a0", 1)),
-    placeGroup({ x: 380, y: 820 }, [
+    transformGroup({ x: 380, y: 820 }, [
       drawRipples(random, [-90, 4, 170, 60], 44, "#ffc468aa", 70),
       drawGlow([0, -30], 190, "#ff9a48", 0.4, 0.5),
       fillBox([-104, -56, 190, 40], "#ffd488"),

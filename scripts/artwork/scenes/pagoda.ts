@@ -12,7 +12,7 @@ import {
   drawGlow,
   fillBox,
   fillPath,
-  placeGroup,
+  transformGroup,
   repeatElements,
   strokePath,
 } from "../svg";
@@ -39,7 +39,7 @@ function drawVolcano(random: Random): string {
 }
 
 function drawStorey(index: number): string {
-  return placeGroup({ x: 660, y: 960 - index * 116, scale: 1.12 - index * 0.075 }, [
+  return transformGroup({ x: 660, y: 960 - index * 116, scale: 1.12 - index * 0.075 }, [
     fillBox([-74, -84, 148, 100], "#dc4a30"),
     repeatElements(3, (panel) =>
       fillBox([-62 + panel * 44, -50, 36, 40], panel === 1 ? "#7c2a2c" : "#fdebd6"),

@@ -14,7 +14,7 @@ import {
   fillCircle,
   fillEllipse,
   fillPath,
-  placeGroup,
+  transformGroup,
   repeatElements,
   strokePath,
 } from "../svg";
@@ -104,7 +104,7 @@ function drawTram(): string {
   );
   const cream = createLinearGradient([-140, 0], [140, 0], ["#fffaf0", "#fff3dc", "#dcc8b8"]);
   const glass = createVerticalGradient(-310, -180, ["#25394e", "#55808c"]);
-  return placeGroup({ x: 452, y: 1050, scale: 1.04 }, [
+  return transformGroup({ x: 452, y: 1050, scale: 1.04 }, [
     fillPath("M-130 -20H130L190 40H-150Z", "#2f2a4a66"),
     strokePath("M0 -380L44 -590", "#2b3040", 4.5),
     fillBox([-108, -50, 216, 52], "#252836", 10),

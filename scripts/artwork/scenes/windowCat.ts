@@ -14,7 +14,7 @@ import {
   fillCanvas,
   fillCircle,
   fillPath,
-  placeGroup,
+  transformGroup,
   repeatElements,
   strokePath,
 } from "../svg";
@@ -25,7 +25,7 @@ const AUTUMN_COLORS = ["#b4482c", "#dc7430", "#f2a43c", "#fbcc60"];
 function drawCat(): string {
   const body =
     "M-96 0C-136 -70 -96 -160 -52 -212Q-44 -228 -54 -246Q-72 -280 -56 -312L-58 -372 -14 -338Q8 -344 28 -338L72 -370 70 -308Q86 -274 62 -242Q54 -228 62 -206C96 -150 128 -66 92 0Z";
-  return placeGroup({ x: 520, y: 925 }, [
+  return transformGroup({ x: 520, y: 925 }, [
     strokePath(body, "#ffd894", 6),
     fillPath(body, createLinearGradient([-110, -200], [100, -100], ["#4a3840", "#221e2c"])),
     strokePath("M40 -8C130 10 120 90 70 130S30 210 84 214", "#262030", 30),
@@ -35,9 +35,9 @@ function drawCat(): string {
 }
 
 function drawHouseplant(random: Random): string {
-  return placeGroup({ x: 240, y: 925 }, [
+  return transformGroup({ x: 240, y: 925 }, [
     repeatElements(7, (stemIndex) =>
-      placeGroup(
+      transformGroup(
         { x: 0, y: -90, rotation: (stemIndex - 3) * 17, scale: random.nextFloat(0.7, 1.1) },
         [
           strokePath("M0 0V-190", "#1f4c3c", 3.5),

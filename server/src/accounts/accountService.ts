@@ -23,7 +23,7 @@ export class AccountService {
 
   async registerAccount({ email, password }: Credentials, clientAddress: string): Promise<Session> {
     const { database, rateLimits } = this.context;
-    await rateLimits.consume("registrationPerAddress", clientAddress);
+    await rateLimits.consumeLimit("registrationPerAddress", clientAddress);
     const user = { id: randomUUID(), email, passwordHash: await hashPassword(password) };
     const isInserted = await database.accounts.insertUser(user);
     if (!isInserted) throw new ApiError("email_taken", "An account with this email exists.");
@@ -32,8 +32,8 @@ export class AccountService {
 
   async logIn({ email, password }: Credentials, clientAddress: string): Promise<Session> {
     const { database, rateLimits } = this.context;
-    await rateLimits.consume("loginPerAddress", clientAddress);
-    await rateLimits.consume("loginPerEmail", email);
+    await rateLimits.consumeLimit("loginPerAddress", clientAddress);
+    await rateLimits.consumeLimit("loginPerEmail", email);
     const user = await database.accounts.findUserByEmail(email);
     if (user === undefined) {
       // Takes as long as verifying a password.
@@ -41,7 +41,7 @@ export class AccountService {
       throw createInvalidCredentialsError();
     }
     if (!(await verifyPassword(user.passwordHash, password))) throw createInvalidCredentialsError();
-    await rateLimits.reset("loginPerEmail", email);
+    await rateLimits.resetLimit("loginPerEmail", email);
     return this.createSession(user);
   }
 

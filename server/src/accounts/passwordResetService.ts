@@ -27,8 +27,8 @@ export class PasswordResetService {
     const { database, getTime, mail, rateLimits } = this.context;
     if (mail === null)
       throw new ApiError("mail_unavailable", "Mail is not configured on this server.");
-    await rateLimits.consume("resetPerAddress", clientAddress);
-    await rateLimits.consume("resetPerEmail", email);
+    await rateLimits.consumeLimit("resetPerAddress", clientAddress);
+    await rateLimits.consumeLimit("resetPerEmail", email);
     const user = await database.accounts.findUserByEmail(email);
     if (user === undefined) return;
 
@@ -54,13 +54,13 @@ export class PasswordResetService {
   /** Returns false if the token is unknown, expired or already used. */
   async resetPassword(token: string, password: string, clientAddress: string): Promise<boolean> {
     const { database, rateLimits } = this.context;
-    await rateLimits.consume("resetPerAddress", clientAddress);
+    await rateLimits.consumeLimit("resetPerAddress", clientAddress);
     const resetToken = await this.findResetToken(token);
     if (resetToken === undefined) return false;
     const user = await database.accounts.resetPassword(resetToken, await hashPassword(password));
     if (user === undefined) return false;
     // Failed logins usually precede a reset, and must not block the new password.
-    await rateLimits.reset("loginPerEmail", user.email);
+    await rateLimits.resetLimit("loginPerEmail", user.email);
     return true;
   }
 

@@ -81,14 +81,14 @@ export class CopyService {
     // A concurrent replacement can delete the blob between the two reads above.
     const isReplaced = (await this.getImage(userId, assetId)).blobKey !== image.blobKey;
     if (isReplaced) return this.openImage(userId, assetId);
-    throw this.reportDamage(image);
+    throw this.reportCorruption(image);
   }
 
   /** Reads the whole image back from storage and compares it with the recorded checksum. */
   async verifyCopy(userId: string, assetId: string): Promise<CopyVerification> {
     const { image, stream } = await this.openImage(userId, assetId);
     const sha256 = await computeStreamSha256(stream);
-    if (sha256 !== image.sha256) throw this.reportDamage(image);
+    if (sha256 !== image.sha256) throw this.reportCorruption(image);
     return { sha256, bytes: image.byteCount };
   }
 
@@ -137,7 +137,7 @@ export class CopyService {
     return blob !== undefined && (await computeStreamSha256(blob.stream)) === sha256;
   }
 
-  private reportDamage({ blobKey }: StoredImage): ApiError {
+  private reportCorruption({ blobKey }: StoredImage): ApiError {
     this.context.logger.error({ blobKey }, "stored image is missing or corrupt");
     return new ApiError("copy_damaged", "The stored image is missing or corrupt. Upload it again.");
   }

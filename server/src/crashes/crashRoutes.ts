@@ -21,7 +21,7 @@ export function registerCrashRoutes(
       },
     },
     async (request, reply) => {
-      await rateLimits.consume("crashPerAddress", getClientAddress(request));
+      await rateLimits.consumeLimit("crashPerAddress", getClientAddress(request));
       await database.crashes.insertReport(request.body, new Date(getTime()));
       return reply.status(204).send();
     },

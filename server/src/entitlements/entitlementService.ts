@@ -73,11 +73,11 @@ export class EntitlementService {
     { store, purchaseToken }: PurchaseProof,
   ): Promise<Entitlement> {
     const { database, getTime, rateLimits } = this.context;
-    await rateLimits.consume("proofPerAccount", userId);
+    await rateLimits.consumeLimit("proofPerAccount", userId);
     const status = await this.queryStore(store, (verifier) => verifier.verifyProof(purchaseToken));
     const ownerId = await database.purchases.findOwnerId(store, status.purchaseId);
     if (ownerId !== undefined && ownerId !== userId) {
-      await rateLimits.consume("transferPerPurchase", `${store}:${status.purchaseId}`);
+      await rateLimits.consumeLimit("transferPerPurchase", `${store}:${status.purchaseId}`);
     }
     await database.purchases.assignPurchase(userId, toPurchase(store, status, getTime()));
     return this.getEntitlement(userId);

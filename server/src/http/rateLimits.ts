@@ -16,8 +16,8 @@ export type RateLimiterFactory = (options: {
 
 export interface RateLimits {
   /** Counts one request, and throws `RateLimitError` if `key` is over the limit. */
-  consume(name: RateLimitName, key: string): Promise<void>;
-  reset(name: RateLimitName, key: string): Promise<void>;
+  consumeLimit(name: RateLimitName, key: string): Promise<void>;
+  resetLimit(name: RateLimitName, key: string): Promise<void>;
 }
 
 /** Keys are hashed, so the counters hold no email or address in clear text. */
@@ -33,7 +33,7 @@ export function createRateLimits(
   );
 
   return {
-    async consume(name, key) {
+    async consumeLimit(name, key) {
       try {
         await limiters[name].consume(computeSha256(key));
       } catch (rejection) {
@@ -42,7 +42,7 @@ export function createRateLimits(
       }
     },
 
-    async reset(name, key) {
+    async resetLimit(name, key) {
       await limiters[name].delete(computeSha256(key));
     },
   };

@@ -34,7 +34,7 @@ async function writeFileDurably(path: string, bytes: Buffer): Promise<void> {
   await syncDirectory(dirname(path));
 }
 
-/** A missing shard directory means an unmounted volume, which must not pass for a missing file. */
+/** A missing shard directory means an unmounted volume, and not a missing blob. */
 async function requireShardDirectory(filePath: string): Promise<void> {
   await access(dirname(filePath));
 }
@@ -69,7 +69,7 @@ async function deleteFile(path: string): Promise<void> {
   await rm(path, { force: true });
 }
 
-/** Directories are created only here, so a write fails instead of landing under an empty mount point. */
+/** Directories are created only here, so a write under an empty mount point fails. */
 export async function openDirectoryBlobStore(directory: string): Promise<BlobStore> {
   const root = resolve(directory);
   for (const name of SHARD_NAMES)

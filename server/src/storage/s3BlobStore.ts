@@ -30,7 +30,7 @@ export function createS3Client({ endpoint, region, accessKeyId, secretAccessKey 
     requestHandler: {
       connectionTimeout: CONNECTION_TIMEOUT_MS,
       socketTimeout: SOCKET_IDLE_TIMEOUT_MS,
-      // A download holds its socket at the phone's pace; the default of 50 would let 50 block all others.
+      // Each download holds a socket, so 50 slow clients would exhaust the default pool.
       httpAgent: { maxSockets: Infinity },
       httpsAgent: { maxSockets: Infinity },
     },

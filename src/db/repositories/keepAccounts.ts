@@ -9,7 +9,7 @@ export interface CheckedEntitlement extends Entitlement {
 export interface KeepAccount {
   userId: string;
   email: string;
-  /** The server's last answer. Null until there is one. */
+  /** The server's last response. Null until there is one. */
   entitlement: CheckedEntitlement | null;
   /** When all copies were last listed. Null from sign-in until the first listing ends. */
   syncedAt: number | null;

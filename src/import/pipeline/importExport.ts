@@ -18,7 +18,7 @@ import type { ImportRun, StoredPhoto } from "./importPhoto";
 import { readCandidate, storeCandidate } from "./importPhoto";
 import { createItemRegistry } from "./itemRegistry";
 
-/** The most photos that a kill can cost, and the next run has to copy again. */
+/** The maximum number of uncommitted photos, which the run after a kill copies again. */
 export const COMMIT_BATCH_SIZE = 100;
 
 export interface ImportControls {
@@ -76,7 +76,7 @@ export async function importExport(
       ({ asset }) => asset.captureTime?.timePrecision !== "exact",
     ).length;
     summary.redatedCount += batch.filter((photo) => photo.isRedated).length;
-    summary.lostOverlayCount += batch.filter((photo) => photo.hasLostOverlay).length;
+    summary.omittedOverlayCount += batch.filter((photo) => photo.isOverlayOmitted).length;
     batch = [];
   }
 

@@ -27,7 +27,7 @@ export interface StoredPhoto {
   item: ImportedItem;
   asset: AssetRecord;
   isRedated: boolean;
-  hasLostOverlay: boolean;
+  isOverlayOmitted: boolean;
 }
 
 function getExternalId({ format, externalId }: ScannedCandidate): string | null {
@@ -70,7 +70,7 @@ export async function readCandidate(
   const knownItem = registry.findByExternalId(getExternalId(candidate));
   return knownItem === undefined || canRedate(knownItem, candidate)
     ? readImage(candidate.entry)
-    : { skipReason: "alreadyHere", label: candidate.entry.name };
+    : { skipReason: "alreadyImported", label: candidate.entry.name };
 }
 
 /** Rejects only if the app's own storage fails. */
@@ -100,10 +100,10 @@ export async function storeCandidate(
   };
   const knownItem = registry.findSameItem(identity);
   if (knownItem !== undefined) {
-    if (!canRedate(knownItem, candidate)) return { skipReason: "alreadyHere", label };
+    if (!canRedate(knownItem, candidate)) return { skipReason: "alreadyImported", label };
     const item = { ...knownItem, ...identity };
     const asset = createAssetRecord(item, candidate, image, timeAndPlace);
-    return { item, asset, isRedated: true, hasLostOverlay: false };
+    return { item, asset, isRedated: true, isOverlayOmitted: false };
   }
 
   if (availableByteCount - image.bytes.length < RESERVED_STORAGE_BYTE_COUNT) {
@@ -115,5 +115,5 @@ export async function storeCandidate(
   const storedImage = composite ?? (await storeImage(ports, request));
   const item = { assetId, importId, ...identity, ...storedImage };
   const asset = createAssetRecord(item, candidate, image, timeAndPlace);
-  return { item, asset, isRedated: false, hasLostOverlay: composite === null };
+  return { item, asset, isRedated: false, isOverlayOmitted: composite === null };
 }

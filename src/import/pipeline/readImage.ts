@@ -15,7 +15,7 @@ export interface ImageFile extends ImageInfo {
 }
 
 async function classifyEntry(entry: ExportEntry): Promise<ImageFile | SkipReason> {
-  // A likely video is identified from its header, so that its gigabytes stay unread.
+  // A likely video is identified from its header, so that the rest of the file is not read.
   const namedType = getMediaTypeFromName(entry.name);
   if (namedType !== "image") {
     const mediaType = getMediaTypeFromBytes(await entry.readHeader()) ?? namedType;
@@ -33,7 +33,7 @@ async function classifyEntry(entry: ExportEntry): Promise<ImageFile | SkipReason
   return pixelCount > MAX_PHOTO_PIXEL_COUNT ? "tooLarge" : { ...info, bytes };
 }
 
-/** Never rejects: whatever is wrong with one entry is a reason to skip it. */
+/** Never rejects: any failure of one entry becomes a skip reason. */
 export async function readImage(entry: ExportEntry): Promise<ImageFile | SkippedItem> {
   const result = await classifyEntry(entry).catch((error: unknown): SkipReason =>
     error instanceof ImportError ? "mediaMissing" : "malformed",

@@ -32,7 +32,7 @@ export interface Candidate {
 }
 
 export type SkipReason =
-  | "alreadyHere"
+  | "alreadyImported"
   | "malformed"
   | "mediaMissing"
   | "video"

@@ -37,7 +37,7 @@ export async function findIndexes(
   const search: IndexSearch = { indexes: [], problems: [], probeProblems: [] };
   let remainingByteCount = MAX_INDEX_BYTE_COUNT;
 
-  async function examineEntry(
+  async function inspectEntry(
     entry: ExportEntry,
     eligibleReaders: readonly ExportReader[],
     problems: ImportProblem[],
@@ -62,7 +62,7 @@ export async function findIndexes(
   const [namedEntries, otherEntries] = partition(jsonEntries, (entry) =>
     readers.some((reader) => reader.index?.pathPattern?.test(entry.path)),
   );
-  for (const entry of namedEntries) await examineEntry(entry, readers, search.problems);
+  for (const entry of namedEntries) await inspectEntry(entry, readers, search.problems);
 
   // The other parts of a recognized export hold JSON that resembles an index and is not one.
   const probeReaders =
@@ -73,7 +73,7 @@ export async function findIndexes(
     if (indexedSources.has(source)) continue;
     const shallowestFirst = sortBy(sourceEntries, [(entry) => entry.path.split("/").length]);
     for (const entry of shallowestFirst.slice(0, MAX_PROBE_COUNT)) {
-      await examineEntry(entry, probeReaders, search.probeProblems);
+      await inspectEntry(entry, probeReaders, search.probeProblems);
     }
   }
   return search;

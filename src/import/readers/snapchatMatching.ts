@@ -89,7 +89,7 @@ function createTimeFinder(rows: readonly MemoryRow[], offsetsSeconds: number[]):
   };
 }
 
-/** Counts matched rows and files too: two leftovers of a busy day need not belong together. */
+/** Counts matched rows and files too: the last unmatched row and file of a day need not be a pair. */
 function createDayFinder(rows: readonly MemoryRow[], files: readonly MemoryFile[]): RowFinder {
   const rowsByDay = groupByKey(rows, getRowDayKey);
   const filesByDay = groupByKey(files, getFileDayKey);
@@ -103,9 +103,9 @@ function createDayFinder(rows: readonly MemoryRow[], files: readonly MemoryFile[
 /** A place is given only if it is right whichever way the rows and the files pair up. */
 function mergeTiedRows(rows: readonly MemoryRow[], fileCount: number): MemoryMatch {
   const { instantMs, coordinates } = minBy(rows, (row) => row.instantMs) ?? rows[0];
-  const isPlaceCertain =
+  const isLocationUnambiguous =
     rows.length >= fileCount && rows.every((row) => isEqual(row.coordinates, coordinates));
-  return { instantMs, coordinates: isPlaceCertain ? coordinates : null };
+  return { instantMs, coordinates: isLocationUnambiguous ? coordinates : null };
 }
 
 /** Pairs by link id, then by zip entry time, then by day. List order is never evidence. */
@@ -129,7 +129,7 @@ export function matchMemories(
   }
 
   matchFiles(createIdFinder(rows), (file) => file);
-  // An entry time is the row's, rounded down to an even second. Near misses come after.
+  // An entry time is the row's, rounded down to an even second. Inexact matches come after.
   for (const offsetsSeconds of [[0, 1], [-1], [-2, 2]]) {
     matchFiles(
       createTimeFinder([...unmatchedRows], offsetsSeconds),

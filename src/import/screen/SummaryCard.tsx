@@ -9,7 +9,7 @@ import { useServices } from "../../hooks/useServices";
 import { createThemedStyles } from "../../styles/useTheme";
 import { formatInteger } from "../../utils/formatQuantity";
 import type { ImportSummary } from "../importSummary";
-import { formatSummary, getExportAdvice, listSummaryDetails } from "../importText";
+import { formatSummary, getExportRetentionMessage, listSummaryDetails } from "../importText";
 import { CardHeading } from "./CardHeading";
 
 export function SummaryCard({ summary }: { summary: ImportSummary }): ReactNode {
@@ -37,7 +37,7 @@ export function SummaryCard({ summary }: { summary: ImportSummary }): ReactNode 
       ))}
       <View style={styles.detail}>
         <AppText variant="small" color="supportingText">
-          {getExportAdvice(summary)}
+          {getExportRetentionMessage(summary)}
         </AppText>
       </View>
       <Button label="Done" onPress={() => resetImport()} />

@@ -62,7 +62,7 @@ export function createSubscription(context: KeepContext, onRefreshed: () => void
 
   const refreshTask = createBackgroundTask(clock, async () => {
     if (!isStoreEnabled && sessions.getSession() === null) return null;
-    // A store outage must not block the server's answer.
+    // A store outage must not block the entitlement request.
     const purchase = await rejectOnTimeout(billing.currentEntitlement(), STORE_TIMEOUT_MS).catch(
       () => null,
     );

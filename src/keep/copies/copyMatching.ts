@@ -31,14 +31,14 @@ export function arePicturesEqual(first: Picture, second: Picture): boolean {
   );
 }
 
-function showsAsset({ metadata }: CopyImage, asset: Asset): boolean {
+function matchesAssetPicture({ metadata }: CopyImage, asset: Asset): boolean {
   return arePicturesEqual(metadata, { scores: asset.scores, original: asset });
 }
 
 /** False after a crop, a new date or "This is a memory". `asset` has the copy's id. */
 export function isImageUpToDate(image: CopyImage, asset: Asset): boolean {
   return (
-    showsAsset(image, asset) &&
+    matchesAssetPicture(image, asset) &&
     hasSameCaptureSecond(image.metadata, asset) &&
     (image.metadata.isMarkedAsMemory || !asset.isMarkedAsMemory)
   );
@@ -51,11 +51,11 @@ export function isOriginalOf(image: CopyImage, asset: Asset): boolean {
     asset.source.libraryId === image.sourceLibraryId &&
     asset.fileName === image.metadata.original?.fileName &&
     hasSameCaptureSecond(image.metadata, asset);
-  return isSameLibraryPhoto || showsAsset(image, asset);
+  return isSameLibraryPhoto || matchesAssetPicture(image, asset);
 }
 
 /** Tells whether `asset`, which has the copy's id or capture second, makes the copy redundant. */
-export function holdsPictureOf(copy: CopyWithImage, asset: Asset): boolean {
+export function isCopyRedundant(copy: CopyWithImage, asset: Asset): boolean {
   const { metadata } = copy.image;
   const hasSameId = asset.id === copy.assetId;
   if (hasSameId && isOriginalOf(copy.image, asset)) return true;

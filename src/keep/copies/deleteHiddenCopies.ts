@@ -21,7 +21,7 @@ async function isDeletionDue({ ports, database }: KeepContext, assetId: string):
 }
 
 /** Resolves only once the picture is on the phone, as its original or as a retained image. */
-async function ensurePictureIsOnPhone(
+async function ensureLocalPicture(
   context: KeepContext,
   session: AccountSession,
   copy: CopyWithImage,
@@ -41,7 +41,7 @@ async function deleteHiddenCopy(
   if (!(await isDeletionDue(context, assetId))) return;
   const { copy } = await loadVerifiedCopy(context, session, assetId);
   if (copy === null) return;
-  if (hasImage(copy)) await ensurePictureIsOnPhone(context, session, copy);
+  if (hasImage(copy)) await ensureLocalPicture(context, session, copy);
   if (!(await isDeletionDue(context, assetId))) return;
 
   // The row leaves "stored" first, since the reply can be lost. Unhide then uploads it again.

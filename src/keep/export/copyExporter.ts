@@ -22,7 +22,7 @@ export type ExportResult = ExportProgress | "access-denied";
 
 /** "Save copies to Photos". */
 export interface CopyExporter {
-  /** Rejects if the server is unreachable, since a count that is too low invites data loss. */
+  /** Rejects if the server is unreachable, since a count that is too low can cause data loss. */
   countLastCopies(): Promise<LastCopyCounts>;
   /** Skips hidden copies, which would reappear as new photos. A repeat saves only what is left. */
   exportLastCopies(): Promise<ExportResult>;

@@ -6,7 +6,7 @@ import { listAssetsById } from "../../db/repositories/viewableAssets";
 import type { Asset } from "../../memories/asset";
 import { canReadLibrary } from "../../scan/librarySlice";
 import { toEpochSecond } from "../../time/calendarDate";
-import { holdsPictureOf } from "../copies/copyMatching";
+import { isCopyRedundant } from "../copies/copyMatching";
 import type { CopyWithImage } from "../copies/keptCopy";
 import { hasImage } from "../copies/keptCopy";
 import type { KeepContext } from "../keepContext";
@@ -39,7 +39,7 @@ export async function listLastCopies(context: KeepContext, userId: string): Prom
   function isLastCopy(copy: CopyWithImage): boolean {
     const second = toEpochSecond(Date.parse(copy.image.metadata.takenAt));
     const candidates = [assetsById[copy.assetId] ?? [], assetsBySecond[second] ?? []].flat();
-    return !candidates.some((asset) => holdsPictureOf(copy, asset));
+    return !candidates.some((asset) => isCopyRedundant(copy, asset));
   }
 
   const copies = (await listViewableCopies(database, userId)).filter(hasImage).filter(isLastCopy);

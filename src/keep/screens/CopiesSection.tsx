@@ -31,9 +31,9 @@ const FAILURE_DESCRIPTIONS: Record<FailureReason, string> = {
   rejected: "Keep didn’t accept the upload.",
 };
 
-function Figure({ value, label }: { value: string; label: string }): ReactNode {
+function Statistic({ value, label }: { value: string; label: string }): ReactNode {
   return (
-    <Card accessible role="group" aria-label={`${value} ${label}`} style={styles.figure}>
+    <Card accessible role="group" aria-label={`${value} ${label}`} style={styles.statistic}>
       <AppText
         variant="heading"
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
@@ -70,12 +70,12 @@ export function CopiesSection(): ReactNode {
 
   return (
     <>
-      <View style={styles.figures}>
-        <Figure
+      <View style={styles.statistics}>
+        <Statistic
           value={formatInteger(storedCount)}
           label={storedCount === 1 ? "copy kept" : "copies kept"}
         />
-        <Figure value={formatByteCount(summary.storedByteCount)} label="storage used" />
+        <Statistic value={formatByteCount(summary.storedByteCount)} label="storage used" />
       </View>
       <Section title="Uploads">
         <RowGroup>
@@ -118,7 +118,7 @@ export function CopiesSection(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: "row", flexWrap: "wrap", gap: 12 },
-  figure: { flexGrow: 1, minWidth: "40%", gap: 4 },
+  statistics: { flexDirection: "row", flexWrap: "wrap", gap: 12 },
+  statistic: { flexGrow: 1, minWidth: "40%", gap: 4 },
   value: { fontFamily: FONT_FAMILIES.mono },
 });

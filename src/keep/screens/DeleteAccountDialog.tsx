@@ -19,7 +19,7 @@ interface DeleteAccountDialogProps {
   onClose: () => void;
 }
 
-function describeLoss(
+function describeDataLoss(
   { visibleCount, hiddenCount }: LastCopyCounts,
   isSubscriber: boolean,
 ): string {
@@ -63,7 +63,7 @@ export function DeleteAccountDialog({
       title="Delete your account?"
       message={
         counts
-          ? describeLoss(counts, isSubscriber)
+          ? describeDataLoss(counts, isSubscriber)
           : "First we check which memories exist only as copies."
       }
       // A request that has been sent cannot be cancelled.

@@ -9,7 +9,7 @@ export function getCloudBadges(scope: Page | Locator) {
   return scope.getByRole("img", { name: "Kept in the cloud", exact: true });
 }
 
-export function getFigure(page: Page, name: string) {
+export function getStatistic(page: Page, name: string) {
   return page.getByRole("group", { name, exact: true });
 }
 

@@ -44,7 +44,7 @@ export class TestPhone {
   }
 
   /** Opens a fresh install. Unless overridden, it has full photo access and its zone is UTC. */
-  async launch({
+  async launchApp({
     photos = [],
     photoDirectory,
     now,
@@ -52,7 +52,7 @@ export class TestPhone {
     timeZone = "UTC",
     ...overrides
   }: LaunchOptions = {}) {
-    if (this.host) throw new Error("launch() was already called. Use reopen().");
+    if (this.host) throw new Error("launchApp() was already called. Use relaunchApp().");
     await mkdir(this.photoDirectory);
     await writePhotoFiles(this.photoDirectory, photos);
     this.host = await startDevHost({
@@ -88,16 +88,16 @@ export class TestPhone {
     );
     const session = await this.page.context().newCDPSession(this.page);
     await session.send("Emulation.setTimezoneOverride", { timezoneId: timeZone });
-    await this.reopen(route);
+    await this.relaunchApp(route);
   }
 
   getUrl(route = "/") {
-    if (!this.host) throw new Error("Call launch() first.");
+    if (!this.host) throw new Error("Call launchApp() first.");
     return this.host.url + route;
   }
 
   /** Kills the app and starts it again at `route`. Its data and the phone's state persist. */
-  async reopen(route = "/") {
+  async relaunchApp(route = "/") {
     await this.page.goto(this.getUrl(route));
     // On the panel page, the app is in the first frame.
     await this.page.waitForFunction(() =>
@@ -107,17 +107,17 @@ export class TestPhone {
 
   async addPhotos(photos: readonly PhotoFileSpec[]) {
     await writePhotoFiles(this.photoDirectory, photos);
-    await this.rescan();
+    await this.rescanLibrary();
   }
 
   /** Deletes a photo from outside the app. */
   async deletePhoto(fileName: string) {
     await rm(path.join(this.photoDirectory, fileName));
-    await this.rescan();
+    await this.rescanLibrary();
   }
 
   /** Emits the library's change event. It replaces pull to refresh, which the web build lacks. */
-  async rescan() {
+  async rescanLibrary() {
     await this.page.evaluate(() => window.simulatedPhone.ports.photoLibrary.reloadPhotos());
   }
 
@@ -138,7 +138,7 @@ export class TestPhone {
     await this.page.evaluate(() => window.simulatedPhone.ports.system.setForeground(false));
   }
 
-  async resume() {
+  async resumeApp() {
     await this.page.evaluate(() => window.simulatedPhone.ports.system.setForeground(true));
   }
 

@@ -15,8 +15,8 @@ function createNotificationCenter() {
   return {
     /** The runtime permission. Android 12 and earlier have none. */
     permission: "undetermined" as "undetermined" | "granted" | "denied",
-    promptAnswer: "granted" as "granted" | "denied",
-    refusalCount: 0,
+    promptResponse: "granted" as "granted" | "denied",
+    denialCount: 0,
     requests: new Map<string, NotificationRequest>(),
     channels: new Map<string, { importance: number }>(),
     handler: null as NotificationHandler | null,
@@ -31,12 +31,12 @@ export function resetNotificationCenter() {
 }
 
 export async function getPermissionsAsync() {
-  const { permission, refusalCount } = notificationCenter;
+  const { permission, denialCount } = notificationCenter;
   const granted = permission === "granted";
   if (phone.os === "ios")
     return { status: permission, granted, canAskAgain: permission !== "denied" };
   if (phone.apiLevel >= 33) {
-    return { status: granted ? "granted" : "denied", granted, canAskAgain: refusalCount < 2 };
+    return { status: granted ? "granted" : "denied", granted, canAskAgain: denialCount < 2 };
   }
   const isEnabled = permission !== "denied";
   return { status: isEnabled ? "granted" : "denied", granted: isEnabled, canAskAgain: isEnabled };
@@ -45,8 +45,8 @@ export async function getPermissionsAsync() {
 export async function requestPermissionsAsync() {
   const { granted, canAskAgain } = await getPermissionsAsync();
   if (!granted && canAskAgain) {
-    notificationCenter.permission = notificationCenter.promptAnswer;
-    if (notificationCenter.promptAnswer === "denied") notificationCenter.refusalCount += 1;
+    notificationCenter.permission = notificationCenter.promptResponse;
+    if (notificationCenter.promptResponse === "denied") notificationCenter.denialCount += 1;
   }
   return getPermissionsAsync();
 }

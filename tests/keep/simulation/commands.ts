@@ -63,14 +63,14 @@ function injectFault({ phone }: KeepModel, fault: Fault, index: number) {
 
 /** Each takes an index from 0 to 2, which selects a slot or a variant. */
 const COMMANDS = {
-  surface: ({ phone }) => phone.openToday(),
-  async hide(model, slot) {
+  openToday: ({ phone }) => phone.openToday(),
+  async hideMemory(model, slot) {
     model.recentlyHiddenSlots.add(slot);
     const memory = await findMemory(model, slot);
     if (memory) await model.phone.services.curation.hideMemory(memory);
   },
-  undo: (model) => unhideAsset(model, model.listHiddenIds().at(-1)),
-  unhide: (model, index) => unhideAsset(model, model.listHiddenIds()[index]),
+  undoHide: (model) => unhideAsset(model, model.listHiddenIds().at(-1)),
+  unhideMemory: (model, index) => unhideAsset(model, model.listHiddenIds()[index]),
   deleteOriginal: (model, slot) => deleteOriginal(model, slot, "deleted"),
   cancelDeleteOriginal: (model, slot) => deleteOriginal(model, slot, "cancelled"),
 
@@ -82,7 +82,8 @@ const COMMANDS = {
     const hasCopy = model.listDurableCopies().some((picture) => picture.pictureId === pictureId);
     if (!hasCopy || model.recentlyHiddenSlots.has(slot)) model.livePictureIds.delete(pictureId);
   },
-  crop: (model, slot) => editPhoto(model, slot, (picture) => ({ ...picture, isCropped: true })),
+  cropPhoto: (model, slot) =>
+    editPhoto(model, slot, (picture) => ({ ...picture, isCropped: true })),
   applyFilter: (model, slot) =>
     editPhoto(model, slot, (picture) => ({
       ...picture,
@@ -99,28 +100,28 @@ const COMMANDS = {
     model.livePictureIds.add(pictureId);
   },
 
-  goOffline: ({ phone }) => phone.setOnline(false),
-  goOnline: ({ phone }) => phone.setOnline(true),
+  disconnectNetwork: ({ phone }) => phone.setOnline(false),
+  connectNetwork: ({ phone }) => phone.setOnline(true),
   failWith500: (model, index) => injectFault(model, "internal_error", index),
-  loseReplies: (model, index) => injectFault(model, "lost-reply", index),
+  dropResponses: (model, index) => injectFault(model, "lost-reply", index),
   timeOutRequests: (model, index) => injectFault(model, "timeout", index),
   applyTimedOutRequests: ({ phone }) => phone.server.applyTimedOutRequests(),
   revokeTokens: ({ phone }) => phone.server.revokeTokens(),
-  expire({ phone }) {
+  expireEntitlements({ phone }) {
     for (const account of phone.server.accounts) account.isEntitled = false;
   },
-  renew({ phone }) {
+  renewEntitlements({ phone }) {
     for (const account of phone.server.accounts) account.isEntitled = true;
     phone.resumeApp();
   },
   signIn: (model, index) => runBlockingAction(model, () => model.phone.signIn(index % 2)),
   signOut: (model) => runBlockingAction(model, () => model.phone.keep.account.signOut()),
-  resume: ({ phone }) => phone.resumeApp(),
-  wait: ({ phone }, index) => phone.clock.advanceTime(WAIT_DURATIONS_MS[index]),
+  resumeApp: ({ phone }) => phone.resumeApp(),
+  advanceClock: ({ phone }, index) => phone.clock.advanceTime(WAIT_DURATIONS_MS[index]),
   purgeCache: ({ phone }) => phone.files.fileStorage.deletePath("cache/keep/images"),
 } satisfies Record<string, (model: KeepModel, index: number) => unknown>;
 
-type CommandName = keyof typeof COMMANDS | "kill";
+type CommandName = keyof typeof COMMANDS | "killApp";
 
 export interface Command {
   name: CommandName;
@@ -131,24 +132,24 @@ export interface Command {
 
 // Weighted so that most sequences reach stored copies, deletions and recoveries.
 const WEIGHTS: Partial<Record<CommandName, number>> = {
-  surface: 5,
-  hide: 5,
-  wait: 7,
+  openToday: 5,
+  hideMemory: 5,
+  advanceClock: 7,
   deleteOriginal: 5,
-  undo: 2,
-  unhide: 2,
-  kill: 4,
-  goOnline: 3,
+  undoHide: 2,
+  unhideMemory: 2,
+  killApp: 4,
+  connectNetwork: 3,
   signIn: 3,
-  renew: 2,
-  loseReplies: 2,
+  renewEntitlements: 2,
+  dropResponses: 2,
   deleteOutsideApp: 2,
   reuseAssetId: 2,
 };
 
 export const commandArbitrary: fc.Arbitrary<Command> = fc.record({
   name: fc.oneof(
-    ...([...Object.keys(COMMANDS), "kill"] as CommandName[]).map((name) => ({
+    ...([...Object.keys(COMMANDS), "killApp"] as CommandName[]).map((name) => ({
       arbitrary: fc.constant(name),
       weight: WEIGHTS[name] ?? 1,
     })),
@@ -159,9 +160,9 @@ export const commandArbitrary: fc.Arbitrary<Command> = fc.record({
 
 /** Starts the command without awaiting it, so that later commands overlap with its work. */
 export async function runCommand(model: KeepModel, { name, index, stepCount }: Command) {
-  if (name === "kill") await model.launchApp();
+  if (name === "killApp") await model.launchApp();
   else Promise.resolve(COMMANDS[name](model, index)).catch((error) => model.reportError(error));
   await model.phone.process.runSteps(stepCount);
   if (stepCount === Infinity) model.settledHiddenIds = model.listHiddenIds();
-  model.checkSafety();
+  model.checkInvariants();
 }

@@ -35,7 +35,7 @@ export async function createUser({ photos = [createPhoto(PICTURE)], server }: Ph
     server: phone.server,
     runAction,
     getFirstAsset: async () => (await getFirstMemory()).asset,
-    relaunchApp: () => runAction(() => phone.launch()),
+    relaunchApp: () => runAction(() => phone.launchApp()),
     resumeApp: () => runAction(() => phone.resumeApp()),
     openToday: () => runAction(() => phone.openToday()),
     signIn: (accountIndex = 0) => runAction(() => phone.signIn(accountIndex)),

@@ -20,7 +20,7 @@ const PHOTOS = [
   createPhoto({ pictureId: 9 }, { takenAt: "2020-01-07T10:00:00Z" }),
 ];
 
-/** Observes a phone and its server from outside, and checks what Keep promises. */
+/** Observes a phone and its server from outside, and checks Keep's invariants. */
 export class KeepModel {
   readonly phone = new SimulatedPhone();
   /** The pictures that must exist somewhere. Only the user removes one, outside the app. */
@@ -51,7 +51,7 @@ export class KeepModel {
   }
 
   async launchApp() {
-    await this.phone.launch();
+    await this.phone.launchApp();
     this.isUserWaiting = false;
     this.lastSurfacedAssets = [];
     const { events, store } = this.phone.services;
@@ -74,7 +74,7 @@ export class KeepModel {
   }
 
   /** Call after each command. */
-  checkSafety() {
+  checkInvariants() {
     const { phone } = this;
     const pictures = [...phone.listLibraryPictures(), ...this.listDurableCopies()];
     for (const pictureId of this.livePictureIds) {
@@ -103,12 +103,12 @@ export class KeepModel {
     phone.setOnline(true);
     await this.waitUntilSettled();
     // Checked before any sign-in, which would list all copies and so repair more.
-    if (phone.state.hasSession) this.checkNothingHiddenOnServer();
+    if (phone.state.hasSession) this.checkHiddenCopiesDeleted();
     for (const [accountIndex, { copies }] of phone.server.accounts.entries()) {
       if (!this.listHiddenIds().some((assetId) => copies.has(assetId))) continue;
       await phone.signIn(accountIndex);
       await this.waitUntilSettled();
-      this.checkNothingHiddenOnServer();
+      this.checkHiddenCopiesDeleted();
     }
 
     this.settledHiddenIds = [];
@@ -119,7 +119,7 @@ export class KeepModel {
     expect(shownIds, "pictures that can be viewed").toEqual(
       expect.arrayContaining([...this.livePictureIds]),
     );
-    this.checkSafety();
+    this.checkInvariants();
   }
 
   private async waitUntilSettled() {
@@ -132,7 +132,7 @@ export class KeepModel {
     await phone.runUntilIdle();
   }
 
-  private checkNothingHiddenOnServer() {
+  private checkHiddenCopiesDeleted() {
     const { server, state } = this.phone;
     const { copies } = server.accounts.find(({ userId }) => userId === state.account?.userId)!;
     const remainingIds = this.listHiddenIds().filter((assetId) => copies.has(assetId));

@@ -56,7 +56,7 @@ export class SimulatedPhone {
   }
 
   /** Kills the running app, if any. The new one starts paused. */
-  async launch() {
+  async launchApp() {
     this.process?.kill();
     this.stopKeep();
     if (this.sqlite.inTransaction) this.sqlite.exec("ROLLBACK");

@@ -10,7 +10,7 @@ export class SimulatedProcess {
   controlPort<Port extends object>(port: Port): Port {
     const entries = Object.entries(port).map(([name, method]) => {
       if (name.startsWith("subscribe")) return [name, method];
-      const controlledMethod = async (...parameters: unknown[]) => {
+      const invokeMethod = async (...parameters: unknown[]) => {
         await this.takeStep();
         try {
           return await method(...parameters);
@@ -18,7 +18,7 @@ export class SimulatedProcess {
           await this.takeStep();
         }
       };
-      return [name, controlledMethod];
+      return [name, invokeMethod];
     });
     return Object.fromEntries(entries);
   }

@@ -4,7 +4,7 @@ import { describe, expect, test } from "vitest";
 import type { CopyMetadata } from "../../../api/copies";
 import { encodeUploadFields } from "../../../api/uploadForm";
 import type { Fixture } from "../support/fixture";
-import { createJpeg, getSha256 } from "../support/images";
+import { createJpeg, computeImageSha256 } from "../support/images";
 
 const METADATA: CopyMetadata = {
   takenAt: "2022-12-19T21:30:00.123-05:00",
@@ -37,13 +37,13 @@ export function describeCopies(fixture: Fixture) {
       expect(upload.body).toEqual({ blobPath: expect.any(String), bytes: image.bytes.length });
       const download = await client.downloadCopy("a");
       expect(download.headers.get("content-type")).toBe("image/jpeg");
-      expect(getSha256(download)).toBe(getSha256(image));
+      expect(computeImageSha256(download)).toBe(computeImageSha256(image));
     });
 
     test("the list returns every metadata field unchanged", async () => {
       const { client } = await fixture.createSubscriber();
       const image = await createJpeg();
-      const fields = { ...METADATA, sha256: getSha256(image) };
+      const fields = { ...METADATA, sha256: computeImageSha256(image) };
 
       const upload = await client.uploadCopy(
         "a",
@@ -105,7 +105,7 @@ export function describeCopies(fixture: Fixture) {
 
       const { copies, usage } = (await client.get("/copies")).body;
       expect(usage).toMatchObject({ copyCount: 1, usedBytes: copies[0].bytes });
-      expect(getSha256(await client.downloadCopy("a"))).toBe(copies[0].sha256);
+      expect(computeImageSha256(await client.downloadCopy("a"))).toBe(copies[0].sha256);
       for (const { body: receipt } of uploads) {
         expect(await fixture.hasBlob(receipt.blobPath)).toBe(
           receipt.blobPath === copies[0].blobPath,

@@ -13,7 +13,7 @@ import { describeAddressRateLimits, describeQuota } from "./limits";
 import { describePasswordReset } from "./passwordReset";
 import { describeUploadValidation } from "./uploadValidation";
 
-/** The behaviour that every combination of database and image storage must have. */
+/** The behavior that every combination of database and image storage must have. */
 export function describeContract(name: string, startServer: StartServer) {
   describe(name, () => {
     const fixture = setUpServer(startServer);

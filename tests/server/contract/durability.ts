@@ -4,7 +4,7 @@ import { UPLOAD_RESERVATION_LIFETIME_MS } from "../../../server/src/limits";
 import { rethrowStorageError } from "../../../server/src/storage/blobStore";
 import type { Fixture } from "../support/fixture";
 import type { TestImage } from "../support/images";
-import { createJpeg, getSha256 } from "../support/images";
+import { createJpeg, computeImageSha256 } from "../support/images";
 import type { KeepClient } from "../support/keepClient";
 
 export function describeDurability(fixture: Fixture) {
@@ -48,7 +48,10 @@ export function describeDurability(fixture: Fixture) {
     test("verification returns the checksum of an intact image", async () => {
       const response = await client.get("/copies/a/verification");
 
-      expect(response.body).toEqual({ sha256: getSha256(image), bytes: image.bytes.length });
+      expect(response.body).toEqual({
+        sha256: computeImageSha256(image),
+        bytes: image.bytes.length,
+      });
       expect(response.headers.get("cache-control")).toBe("no-store");
     });
 
@@ -85,7 +88,7 @@ export function describeDurability(fixture: Fixture) {
       expect((await client.downloadCopy("a")).bytes).toEqual(newImage.bytes);
     });
 
-    test("an invalid replacement leaves the old copy whole", async () => {
+    test("an invalid replacement leaves the old copy intact", async () => {
       const response = await client.uploadCopy("a", {
         ...image,
         bytes: image.bytes.subarray(0, 900),
@@ -95,7 +98,7 @@ export function describeDurability(fixture: Fixture) {
       expect((await client.downloadCopy("a")).bytes).toEqual(image.bytes);
     });
 
-    test("a replacement whose write fails leaves the old copy whole", async () => {
+    test("a replacement whose write fails leaves the old copy intact", async () => {
       runAfterNextWrite(failStorage);
 
       const response = await client.uploadCopy("a", await createJpeg("new"));
@@ -104,7 +107,7 @@ export function describeDurability(fixture: Fixture) {
       expect((await client.downloadCopy("a")).bytes).toEqual(image.bytes);
     });
 
-    test("a replacement whose commit fails leaves the old copy whole", async () => {
+    test("a replacement whose commit fails leaves the old copy intact", async () => {
       vi.spyOn(fixture.server.dependencies.database.copies, "commitCopy").mockRejectedValueOnce(
         new Error("ECONNRESET"),
       );

@@ -38,7 +38,7 @@ export function describeEmailRateLimits(fixture: Fixture) {
       expect((await logIn(email, password)).status).toBe(200);
     });
 
-    test("a password reset lifts the block", async () => {
+    test("a password reset clears the login limit", async () => {
       const { email } = await fixture.createAccount();
       await failLogins(email, 10);
       await requestReset(email);

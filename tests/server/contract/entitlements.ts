@@ -142,7 +142,7 @@ export function describeEntitlements(fixture: Fixture) {
       expect((await client.delete("/copies/a")).status).toBe(204);
     });
 
-    test("a renewal is picked up without a new proof", async () => {
+    test("a renewal is detected without a new proof", async () => {
       const { client, purchase } = await claimPurchase();
       await updateStoreRecord({ ...purchase, expiresAt: purchase.expiresAt + 365 * DAY_MS });
 
@@ -151,7 +151,7 @@ export function describeEntitlements(fixture: Fixture) {
       expect((await client.uploadCopy("a", await createJpeg())).status).toBe(200);
     });
 
-    test("a refund is picked up within an hour", async () => {
+    test("a refund is detected within an hour", async () => {
       const { client, purchase } = await claimPurchase();
       await updateStoreRecord({ ...purchase, isRevoked: true });
 

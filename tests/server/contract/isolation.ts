@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, test } from "vitest";
 
 import type { Fixture } from "../support/fixture";
 import type { TestImage } from "../support/images";
-import { createJpeg, getSha256 } from "../support/images";
+import { createJpeg, computeImageSha256 } from "../support/images";
 import type { KeepClient } from "../support/keepClient";
 
 const AUTHENTICATED_ROUTES = [
@@ -59,7 +59,7 @@ export function describeIsolation(fixture: Fixture) {
 
     test("cannot revalidate the owner's cached image", async () => {
       const response = await other.get("/copies/a/image", {
-        "if-none-match": `"${getSha256(image)}"`,
+        "if-none-match": `"${computeImageSha256(image)}"`,
       });
 
       expect(response.status).toBe(404);

@@ -106,14 +106,14 @@ export function describeUploadValidation(fixture: Fixture) {
       const partHeader =
         '--b\r\nContent-Disposition: form-data; name="image"; filename="a"\r\n\r\n';
       const abortController = new AbortController();
-      const unendingBody = new ReadableStream({
+      const infiniteBody = new ReadableStream({
         start: (controller) =>
           controller.enqueue(Buffer.concat([Buffer.from(partHeader)], 2 * MAX_COPY_BYTES)),
       });
 
       const response = await client.request("PUT", "/copies/a", {
         headers: { "content-type": "multipart/form-data; boundary=b" },
-        body: unendingBody,
+        body: infiniteBody,
         duplex: "half",
         signal: abortController.signal,
       } as RequestInit);

@@ -2,10 +2,10 @@ import { afterAll, beforeAll, describe, expect, test } from "vitest";
 
 import { startDevKeepServer } from "../../../dev/keepServer/startDevKeepServer";
 import { createS3BlobStore } from "../../../server/src/storage/s3BlobStore";
-import { createScratchStorage } from "../../support/keepServer";
+import { createTemporaryStorage } from "../../support/keepServer";
 import { describeContract } from "../contract/describeContract";
 import type { StartServer } from "../support/fixture";
-import { createJpeg, getSha256 } from "../support/images";
+import { createJpeg, computeImageSha256 } from "../support/images";
 import { KeepClient } from "../support/keepClient";
 import { setUpProduction } from "../support/production";
 import { startSeaweedFs } from "./seaweedFs";
@@ -22,7 +22,7 @@ afterAll(() => seaweedFs?.stop());
  * test injects applies to both. The suite below runs two separate processes.
  */
 const startTwoInstances: StartServer = async (overrides) => {
-  const storage = await createScratchStorage();
+  const storage = await createTemporaryStorage();
   const first = await startDevKeepServer({
     databaseUrl: storage.database.url,
     storageDirectory: storage.directory,
@@ -69,7 +69,7 @@ describe("production processes on SeaweedFS", () => {
     await first.server.stop("SIGKILL");
 
     const download = await new KeepClient(second.server, first.account.token).downloadCopy("a");
-    expect(getSha256(download)).toBe(getSha256(image));
+    expect(computeImageSha256(download)).toBe(computeImageSha256(image));
   });
 
   test.each(["S3_BUCKET", "S3_SECRET_ACCESS_KEY"])("a wrong %s fails at startup", async (name) => {

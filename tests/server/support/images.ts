@@ -23,6 +23,6 @@ export async function createJpeg(seed = "default", width = 96, height = 64): Pro
   return { bytes, width, height };
 }
 
-export function getSha256({ bytes }: { bytes: Buffer }) {
+export function computeImageSha256({ bytes }: { bytes: Buffer }) {
   return computeSha256(bytes);
 }

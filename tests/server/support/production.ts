@@ -1,19 +1,19 @@
 import { Client } from "pg";
 import { afterAll, beforeAll, expect, onTestFinished, vi } from "vitest";
 
-import type { ScratchStorage } from "../../support/keepServer";
-import { createScratchStorage } from "../../support/keepServer";
+import type { TemporaryStorage } from "../../support/keepServer";
+import { createTemporaryStorage } from "../../support/keepServer";
 import { KeepClient } from "./keepClient";
 import { insertSubscriber, spawnProductionServer } from "./serverProcess";
 
 export const WAIT_OPTIONS = { timeout: 30_000 };
 
-/** Gives the enclosing suite one scratch storage, on which each test runs its own server process. */
+/** Gives the enclosing suite one temporary storage, on which each test runs its own server process. */
 export function setUpProduction() {
-  let storage: ScratchStorage;
+  let storage: TemporaryStorage;
 
   beforeAll(async () => {
-    storage = await createScratchStorage();
+    storage = await createTemporaryStorage();
   });
   afterAll(() => storage?.remove());
 

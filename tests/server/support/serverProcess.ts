@@ -3,9 +3,9 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 
 import { KEEP_PRODUCT_ID } from "../../../api/entitlement";
-import type { ScratchStorage, TestAccount } from "../../support/keepServer";
+import type { TemporaryStorage, TestAccount } from "../../support/keepServer";
 import { registerAccount } from "../../support/keepServer";
-import type { ScratchDatabase } from "../../support/postgres";
+import type { TemporaryDatabase } from "../../support/postgres";
 
 const LISTENING_PATTERN = /Server listening at (http:\/\/127\.0\.0\.1:\d+)\D/;
 
@@ -56,7 +56,7 @@ export async function spawnServer(
 
 /** Runs the production entry point on a free port. */
 export function spawnProductionServer(
-  storage: ScratchStorage,
+  storage: TemporaryStorage,
   variables: Record<string, string> = {},
 ): Promise<ServerProcess> {
   return spawnServer("server/src/main.ts", {
@@ -70,7 +70,7 @@ export function spawnProductionServer(
 /** The production server has no route that grants access without a store, so this writes the row. */
 export async function insertSubscriber(
   serverUrl: string,
-  database: ScratchDatabase,
+  database: TemporaryDatabase,
 ): Promise<TestAccount> {
   const account = await registerAccount(serverUrl);
   await database.query(
