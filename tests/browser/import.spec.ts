@@ -61,7 +61,18 @@ async function importZip(page: Page, buffer: Buffer, expectedSummary: string) {
   await expectHeading(page, expectedSummary);
 }
 
-/** Holds the import at its second photo. Returns a function that resumes it. */
+async function importInstagramDirectory(page: Page, directory: string) {
+  await mkdir(directory);
+  await writeFile(path.join(directory, "1.jpg"), await drawScene(3));
+  await writeFile(
+    path.join(directory, "posts_1.json"),
+    toBytes([{ media: [{ uri: "1.jpg", creation_timestamp: 1641636000 }] }]),
+  );
+  await (await openFileChooser(page, "Choose a folder")).setFiles(directory);
+  await getButton(page, "Import").click();
+}
+
+/** Pauses the import at its second photo. Returns a function that resumes it. */
 async function pauseAtSecondPhoto(page: Page) {
   const resume = await page.evaluateHandle(() => {
     const { hasher } = window.simulatedPhone.ports;
@@ -103,18 +114,13 @@ test("acceptance check 12: two of three items are imported, each at its exact ti
   }
 });
 
-test("a folder is imported, and the viewer says that its photo has only a posting time", async ({
-  page,
-}, testInfo) => {
-  const directory = testInfo.outputPath("instagram");
-  await mkdir(directory);
-  await writeFile(path.join(directory, "1.jpg"), await drawScene(3));
-  await writeFile(
-    path.join(directory, "posts_1.json"),
-    toBytes([{ media: [{ uri: "1.jpg", creation_timestamp: 1641636000 }] }]),
-  );
-  await (await openFileChooser(page, "Choose a folder")).setFiles(directory);
-  await getButton(page, "Import").click();
+test("a directory is imported", async ({ page }, testInfo) => {
+  await importInstagramDirectory(page, testInfo.outputPath("instagram"));
+  await expectHeading(page, "1 imported, 0 skipped");
+});
+
+test("the viewer says that a photo has only a posting time", async ({ page }, testInfo) => {
+  await importInstagramDirectory(page, testInfo.outputPath("instagram"));
   await expectHeading(page, "1 imported, 0 skipped");
 
   await getButton(page, "Back").click();

@@ -61,9 +61,14 @@ describe.each(PHONE_OSES)("on %s", (os) => {
     ]);
   });
 
-  test("a read returns its range and closes its handle", async () => {
+  test("a read returns its range", async () => {
     const [file] = (await createExportPicker().pickFiles()).files;
     expect(Buffer.from(await file.readBytes(7, 100)).toString()).toBe("789");
+  });
+
+  test("a read closes its handle", async () => {
+    const [file] = (await createExportPicker().pickFiles()).files;
+    await file.readBytes(7, 100);
     expect(fileSystem.openHandleCount).toBe(0);
   });
 

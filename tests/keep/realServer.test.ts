@@ -89,9 +89,13 @@ describe("the stored JPEG", () => {
     expect(jpeg).toMatchObject({ width: 800, height: 600 });
   });
 
-  test("has no EXIF, and its place is sent as a field", async () => {
-    const { jpeg, copy } = await storePhoto({ coordinates: BUENOS_AIRES });
+  test("has no EXIF", async () => {
+    const { jpeg } = await storePhoto({ coordinates: BUENOS_AIRES });
     expect(jpeg.exif).toBeUndefined();
+  });
+
+  test("has its place in the copy's metadata", async () => {
+    const { copy } = await storePhoto({ coordinates: BUENOS_AIRES });
     expect(copy).toMatchObject({ place: "Buenos Aires, Argentina", coordinates: BUENOS_AIRES });
   });
 

@@ -4,10 +4,12 @@ import { parseConfig } from "../../server/src/config";
 
 const DATABASE_URL = "postgres://keep@127.0.0.1/keep";
 
-test("DATABASE_URL alone is valid, and each disabled feature is named", () => {
+test("DATABASE_URL alone is valid", () => {
+  expect(parseConfig({ DATABASE_URL })).toMatchObject({ PORT: 3000, s3: null });
+});
+
+test("each disabled feature is named in a warning", () => {
   expect(parseConfig({ DATABASE_URL })).toMatchObject({
-    PORT: 3000,
-    s3: null,
     warnings: [
       expect.stringContaining("SMTP_URL"),
       expect.stringContaining("APPLE_BUNDLE_ID"),

@@ -41,12 +41,17 @@ describe("startup", () => {
     await expect(startup).rejects.toThrow(/Exit code 1.*Check STORAGE_DIRECTORY/s);
   });
 
-  test("names missing mail settings, and their route refuses", async () => {
-    const { server, client, account } = await production.startWithSubscriber();
+  test("names missing mail settings", async () => {
+    const { server } = await production.startWithSubscriber();
+
+    expect(server.getOutput()).toContain("Missing: SMTP_URL, MAIL_FROM, PUBLIC_URL");
+  });
+
+  test("disables password reset without mail settings", async () => {
+    const { client, account } = await production.startWithSubscriber();
 
     const response = await client.post("/auth/password-reset", { email: account.email });
 
-    expect(server.getOutput()).toContain("Missing: SMTP_URL, MAIL_FROM, PUBLIC_URL");
     expect(response).toMatchObject({ status: 503, code: "mail_unavailable" });
   });
 

@@ -166,7 +166,16 @@ export function describeCopies(fixture: Fixture) {
       },
     );
 
-    test("an image is cached privately and revalidated by ETag", async () => {
+    test("an image is cached privately", async () => {
+      const { client } = await fixture.createSubscriber();
+      await client.uploadCopy("a", await createJpeg());
+
+      const { headers } = await client.downloadCopy("a");
+
+      expect(headers.get("cache-control")).toBe("private, no-cache");
+    });
+
+    test("an image is revalidated by ETag", async () => {
       const { client } = await fixture.createSubscriber();
       await client.uploadCopy("a", await createJpeg());
       const { headers } = await client.downloadCopy("a");
@@ -175,7 +184,6 @@ export function describeCopies(fixture: Fixture) {
         "if-none-match": `"other", W/${headers.get("etag")}`,
       });
 
-      expect(headers.get("cache-control")).toBe("private, no-cache");
       expect(response.status).toBe(304);
     });
 
