@@ -21,6 +21,10 @@ export function createInference(): Inference {
   }
 
   return {
+    preloadModel: (name) =>
+      enqueue(async () => {
+        if (!models.has(name)) await loadModel(name);
+      }),
     runModel: (name, inputs) =>
       enqueue(async () => {
         const model = models.get(name) ?? (await loadModel(name));

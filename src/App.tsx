@@ -11,6 +11,7 @@ import { Provider as StoreProvider } from "react-redux";
 import { StartupErrorScreen } from "./errors/StartupErrorScreen";
 import { ServicesContext } from "./hooks/useServices";
 import type { Ports } from "./ports";
+import { preloadModelsForFirstScan } from "./scan/preloadModels";
 import type { Services } from "./services/createServices";
 import { createServices, startServices } from "./services/createServices";
 import { createQueryClient, startQueryInvalidation } from "./state/queryClient";
@@ -26,6 +27,7 @@ interface AppProps {
 
 async function loadApp(ports: Ports): Promise<Services> {
   const [services] = await Promise.all([createServices(ports), loadFonts()]);
+  await preloadModelsForFirstScan(services);
   return services;
 }
 

@@ -1,5 +1,5 @@
 import { wrap } from "comlink";
-import { once } from "es-toolkit";
+import { mapValues, once } from "es-toolkit";
 import { Asset } from "expo-asset";
 
 import type { Inference } from "../../src/ports/inference";
@@ -7,14 +7,20 @@ import { MODEL_ASSETS } from "../../src/scoring/modelAssets";
 import type { InferenceWorker } from "./inferenceWorker";
 
 export function createBrowserInference(): Inference {
-  const getWorker = once(() =>
-    wrap<InferenceWorker>(new Worker(new URL("./inferenceWorker", window.location.href))),
-  );
+  const getWorker = once(() => {
+    const worker = wrap<InferenceWorker>(
+      new Worker(new URL("./inferenceWorker", window.location.href)),
+    );
+    void worker.setModelUrls(
+      mapValues(
+        MODEL_ASSETS,
+        (asset) => new URL(Asset.fromModule(asset).uri, window.location.origin).href,
+      ),
+    );
+    return worker;
+  });
   return {
-    runModel(name, inputs) {
-      const modelUrl = new URL(Asset.fromModule(MODEL_ASSETS[name]).uri, window.location.origin);
-      const runInWorker = getWorker();
-      return runInWorker(name, modelUrl.href, inputs);
-    },
+    preloadModel: (name) => getWorker().preloadModel(name),
+    runModel: (name, inputs) => getWorker().runModel(name, inputs),
   };
 }

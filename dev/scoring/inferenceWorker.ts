@@ -1,7 +1,7 @@
 import { getGlobalLiteRtPromise, loadLiteRt } from "@litertjs/core";
 import { expose } from "comlink";
 
-import type { ModelName, TensorData } from "../../src/ports/inference";
+import type { Inference, ModelName } from "../../src/ports/inference";
 import { createLiteRtInference, logRuntimeMessage } from "./liteRtInference";
 
 const RUNTIME_URL = `${self.location.origin}/litert/wasm/`;
@@ -13,21 +13,20 @@ function loadRuntime(): Promise<unknown> {
   return loadLiteRt(RUNTIME_URL);
 }
 
-const modelUrls: Record<string, string> = {};
-const inference = createLiteRtInference({
-  ensureRuntime: () => getGlobalLiteRtPromise() ?? loadRuntime(),
-  resolveModel: async (name) => modelUrls[name],
-});
+let modelUrls: Readonly<Record<ModelName, string>>;
 
-function runModel(
-  name: ModelName,
-  modelUrl: string,
-  inputs: readonly TensorData[],
-): Promise<Float32Array<ArrayBuffer>[]> {
-  modelUrls[name] = modelUrl;
-  return inference.runModel(name, inputs);
+export interface InferenceWorker extends Inference {
+  setModelUrls(urls: Readonly<Record<ModelName, string>>): void;
 }
 
-export type InferenceWorker = typeof runModel;
+const worker: InferenceWorker = {
+  ...createLiteRtInference({
+    ensureRuntime: () => getGlobalLiteRtPromise() ?? loadRuntime(),
+    resolveModel: async (name) => modelUrls[name],
+  }),
+  setModelUrls(urls) {
+    modelUrls = urls;
+  },
+};
 
-expose(runModel);
+expose(worker);

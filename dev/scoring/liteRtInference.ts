@@ -28,6 +28,10 @@ export function createLiteRtInference(host: LiteRtHost): Inference {
   }
 
   return {
+    preloadModel: (name) =>
+      enqueue(async () => {
+        if (!models.has(name)) await loadModel(name);
+      }),
     runModel: (name, inputs) =>
       enqueue(async () => {
         const model = models.get(name) ?? (await loadModel(name));

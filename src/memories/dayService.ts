@@ -18,11 +18,13 @@ import { selectDay } from "./rules/selectDay";
 
 const MAX_NEAREST_DISTANCE_DAYS = 183;
 const SEARCH_BATCH_DATE_COUNT = 30;
-const SAMPLE_SIZE = 8;
+const SAMPLE_SIZE = 4;
 
 /** Reads days from SQLite. No method touches the photo library. */
 export interface DayService {
   loadDay(date: CalendarDate): Promise<DaySelection>;
+  /** Loads one year of a day. The rules treat each year independently. */
+  loadYear(date: CalendarDate, year: number): Promise<DaySelection>;
   loadAsset(assetId: string): Promise<Asset | null>;
   /** Returns the number of years with a memory, or null while the scan can still change it. */
   countYears(date: CalendarDate): Promise<number | null>;
@@ -54,10 +56,16 @@ function getDayFilter(date: CalendarDate): DayFilter {
 }
 
 export function createDayService({ database, store }: ServiceContext): DayService {
-  async function loadDay(date: CalendarDate): Promise<DaySelection> {
-    const { monthDays, years } = getDayFilter(date);
+  async function loadSelection(
+    date: CalendarDate,
+    { monthDays, years }: DayFilter,
+  ): Promise<DaySelection> {
     const assets = await listAssetsOnDays(database, monthDays, years);
     return selectDay(date, assets, store.getState().settings);
+  }
+
+  function loadDay(date: CalendarDate): Promise<DaySelection> {
+    return loadSelection(date, getDayFilter(date));
   }
 
   // A few photos of a day usually include a memory, so the cost is the same in any library.
@@ -80,6 +88,9 @@ export function createDayService({ database, store }: ServiceContext): DayServic
   return {
     loadDay,
     listDatesWithMemories,
+
+    loadYear: (date, year) =>
+      loadSelection(date, { ...getDayFilter(date), years: { firstYear: year, lastYear: year } }),
 
     async loadAsset(assetId) {
       const [asset] = await listAssetsById(database, [assetId]);

@@ -16,6 +16,8 @@ export type TensorData =
   | Float32Array<ArrayBuffer>;
 
 export interface Inference {
+  /** Loads a model ahead of its first run, which otherwise loads it. */
+  preloadModel(name: ModelName): Promise<void>;
   /** Inputs and outputs are in the model's order. The caller owns the returned arrays. */
   runModel(name: ModelName, inputs: readonly TensorData[]): Promise<Float32Array<ArrayBuffer>[]>;
 }

@@ -2,12 +2,11 @@ import { isEqual } from "es-toolkit";
 
 import type { ReminderNotification } from "../ports/reminder";
 import type { Unsubscribe } from "../ports/subscription";
-import { canReadLibrary } from "../scan/librarySlice";
+import { isScanningViewedDay } from "../scan/isScanningViewedDay";
 import type { CoreServices } from "../services/coreServices";
 import type { AppState } from "../state/store";
 import type { CalendarDate } from "../time/calendarDate";
 import { listDates } from "../time/calendarDate";
-import { selectViewedDate } from "../time/dateSlice";
 import { readClock } from "../time/dateTracker";
 import { createCoalescedTask } from "../utils/coalescedTask";
 import {
@@ -38,11 +37,6 @@ export interface ReminderService {
 
 function selectScheduleInputs({ settings, date }: AppState): unknown[] {
   return [settings.reminderOn, settings.reminderTime, date.today, date.timeZone];
-}
-
-function isScanningViewedDay(state: AppState): boolean {
-  const { access, dayScanResults } = state.library;
-  return canReadLibrary(access) && dayScanResults[selectViewedDate(state)] === undefined;
 }
 
 export function createReminderService(core: CoreServices): ReminderService {

@@ -54,8 +54,9 @@ export async function assignAssetIds(
   const assetIds: string[] = [];
   for (const [index, { photo, previousId }] of requests.entries()) {
     const preferredId = preferredIds[index];
-    const isContested = cachedIds.has(preferredId) || reservedIds.has(preferredId);
-    const assetId = previousId ?? (isContested ? await findAvailableId(preferredId) : preferredId);
+    const hasIdCollision = cachedIds.has(preferredId) || reservedIds.has(preferredId);
+    const assetId =
+      previousId ?? (hasIdCollision ? await findAvailableId(preferredId) : preferredId);
     // Colliding photos with no directory share one alias key, which cannot tell them apart.
     const hasOwnAliasKey = previousId !== null || photo.directoryPath !== null;
     if (assetId !== preferredId && hasOwnAliasKey)

@@ -2,7 +2,7 @@ import { delay } from "es-toolkit";
 
 import type { CalendarDate } from "../time/calendarDate";
 import { listDates } from "../time/calendarDate";
-import type { ScanGate } from "./scanGate";
+import type { ContinuationPredicate } from "./continuation";
 import type { Scanner } from "./scanner";
 
 /** Today and the week that the widget covers. */
@@ -16,15 +16,15 @@ const YEAR_DAY_COUNT = 366;
 export const THROTTLE_DELAY_MS = 1000;
 
 /** Does the least work that makes the widget and the reminder's counts current. */
-export async function prepareComingDays(
+export async function prepareUpcomingDays(
   scanner: Scanner,
   today: CalendarDate,
-  gate: ScanGate,
+  shouldContinue: ContinuationPredicate,
 ): Promise<void> {
   for (const [index, date] of listDates(today, YEAR_COUNT_DAY_COUNT).entries()) {
-    if ((await gate()) === "stop") return;
-    if (index < REFRESHED_DAY_COUNT) await scanner.refreshDay(date, gate);
-    await scanner.analyzeYearCount(date, gate);
+    if (!(await shouldContinue())) return;
+    if (index < REFRESHED_DAY_COUNT) await scanner.refreshDay(date, shouldContinue);
+    await scanner.analyzeYearCount(date, shouldContinue);
   }
 }
 
@@ -32,13 +32,14 @@ export async function prepareComingDays(
 export async function runBackfill(
   scanner: Scanner,
   today: CalendarDate,
-  gate: ScanGate,
+  shouldContinue: ContinuationPredicate,
 ): Promise<void> {
-  const throttledGate: ScanGate = () => delay(THROTTLE_DELAY_MS).then(gate);
-  await prepareComingDays(scanner, today, gate);
+  const shouldContinueAfterDelay: ContinuationPredicate = () =>
+    delay(THROTTLE_DELAY_MS).then(shouldContinue);
+  await prepareUpcomingDays(scanner, today, shouldContinue);
   for (const [index, date] of listDates(today, YEAR_DAY_COUNT).entries()) {
-    const dayGate = index < EAGER_DAY_COUNT ? gate : throttledGate;
-    if ((await dayGate()) === "stop") return;
-    await scanner.analyzeDay(date, dayGate);
+    const shouldContinueDay = index < EAGER_DAY_COUNT ? shouldContinue : shouldContinueAfterDelay;
+    if (!(await shouldContinueDay())) return;
+    await scanner.analyzeDay(date, shouldContinueDay);
   }
 }

@@ -6,9 +6,9 @@ import { loadListingState, saveListingState } from "../db/repositories/listingSt
 import type { ServiceContext } from "../services/serviceContext";
 import type { SerialQueue } from "../utils/serialQueue";
 import { cachePhotos } from "./cachePhotos";
+import type { ContinuationPredicate } from "./continuation";
+import { ALWAYS_CONTINUE } from "./continuation";
 import { setScanProgress } from "./librarySlice";
-import type { ScanGate } from "./scanGate";
-import { OPEN_GATE } from "./scanGate";
 
 // Both platforms run the whole query again for each page, so small pages are quadratic.
 export const PAGE_SIZE = 2500;
@@ -20,7 +20,7 @@ const BATCH_SIZE = 500;
 const MAX_PASS_COUNT = 3;
 
 export interface ListingOptions {
-  gate?: ScanGate;
+  shouldContinue?: ContinuationPredicate;
   /** Lists again even if the library reports the revision of the last finished pass. */
   isForced?: boolean;
   /** Awaited after each page is cached. */
@@ -57,14 +57,14 @@ async function finishPass(
   return finishedState;
 }
 
-/** Returns the next checkpoint, or null if `gate` stopped the listing. */
+/** Returns the next checkpoint, or null if `shouldContinue` stopped the listing. */
 async function listNextPage(
   context: ServiceContext,
   enqueueListing: SerialQueue,
   state: ListingState,
-  gate: ScanGate,
+  shouldContinue: ContinuationPredicate,
 ): Promise<ListingState | null> {
-  if ((await gate()) === "stop") return null;
+  if (!(await shouldContinue())) return null;
   const { photoLibrary } = context.ports;
   const page = await photoLibrary.listPhotoPage(state.cursor, PAGE_SIZE).catch((error: unknown) => {
     if (state.cursor === null) throw error;
@@ -74,7 +74,7 @@ async function listNextPage(
   if (page === null) return createNextPass(state, (await photoLibrary.getSummary()).revision);
 
   for (const batch of chunk(page.photos, BATCH_SIZE)) {
-    if ((await gate()) === "stop") return null;
+    if (!(await shouldContinue())) return null;
     await enqueueListing(() => cachePhotos(context, batch, state.passNumber));
   }
   if (page.nextCursor === null) return finishPass(context, state);
@@ -88,7 +88,7 @@ async function listNextPage(
 export async function listLibrary(
   context: ServiceContext,
   enqueueListing: SerialQueue,
-  { gate = OPEN_GATE, isForced = false, onPageListed }: ListingOptions = {},
+  { shouldContinue = ALWAYS_CONTINUE, isForced = false, onPageListed }: ListingOptions = {},
 ): Promise<void> {
   const { ports, database, store } = context;
   let state = await loadListingState(database);
@@ -109,7 +109,7 @@ export async function listLibrary(
       setScanProgress(isFirstPass ? { listedCount: state.listedCount, totalCount } : null),
     );
 
-    const nextState = await listNextPage(context, enqueueListing, state, gate);
+    const nextState = await listNextPage(context, enqueueListing, state, shouldContinue);
     if (nextState === null) return;
     state = nextState;
     await onPageListed?.();

@@ -1,7 +1,7 @@
 import hashString from "@emotion/hash";
 
 import type { LibraryPhoto } from "../ports/photoLibrary";
-import { MINUTE_MS } from "../time/calendarDate";
+import { MINUTE_MS, toEpochSecond } from "../time/calendarDate";
 import type { CaptureTime } from "../time/captureTime";
 import { isPlausibleInstant } from "../time/captureTime";
 
@@ -16,7 +16,7 @@ export function deriveAssetId(photo: PhotoIdentity, captureTime: CaptureTime | n
   // Without a library date the instant can depend on the phone's zone; the wall clock cannot.
   const wallClockMs =
     captureTime === null ? 0 : captureTime.takenAt + captureTime.utcOffsetMinutes * MINUTE_MS;
-  const seconds = Math.floor((normalizeCreatedAt(photo.createdAt) ?? wallClockMs) / 1000);
+  const seconds = toEpochSecond(normalizeCreatedAt(photo.createdAt) ?? wallClockMs);
   // Platforms disagree on whether the reported size includes the rotation.
   const size = `${Math.max(photo.width, photo.height)}x${Math.min(photo.width, photo.height)}`;
   return `${seconds}-${size}-${hashString(photo.fileName.normalize().toLowerCase())}`;

@@ -5,9 +5,9 @@ import type { Unsubscribe } from "../ports/subscription";
 import type { ServiceContext } from "../services/serviceContext";
 import { selectViewedDate } from "../time/dateSlice";
 import { createCoalescedTask } from "../utils/coalescedTask";
-import { prepareComingDays, runBackfill } from "./backfill";
+import { prepareUpcomingDays, runBackfill } from "./backfill";
+import type { ContinuationPredicate } from "./continuation";
 import { canReadLibrary, setDayScanResult, setPhotoAccess, setScanProgress } from "./librarySlice";
-import type { ScanGate } from "./scanGate";
 import type { Scanner } from "./scanner";
 
 // On a later launch the cached day is already drawing, and the backfill must not slow that down.
@@ -38,13 +38,16 @@ export function createScanScheduler(
     currentScanNumber += 1;
   }
 
-  function createGate(): ScanGate {
+  function createContinuationPredicate(): ContinuationPredicate {
     const scanNumber = currentScanNumber;
     // The timer lets touches and rendering run between two units of work.
-    return () => delay(0).then(() => (scanNumber === currentScanNumber ? "continue" : "stop"));
+    return () => delay(0).then(() => scanNumber === currentScanNumber);
   }
 
-  async function scanRemainingDays(gate: ScanGate, isForced: boolean): Promise<void> {
+  async function scanRemainingDays(
+    shouldContinue: ContinuationPredicate,
+    isForced: boolean,
+  ): Promise<void> {
     const state = store.getState();
     const { today } = state.date;
     const { completedRevision } = await loadListingState(database);
@@ -53,25 +56,25 @@ export function createScanScheduler(
     if (completedRevision !== null && !isForced) {
       if (isFirstSinceLaunch) await delay(BACKFILL_DELAY_MS);
       // Any new photo starts a full listing, which on a large library can outlast the visit.
-      await prepareComingDays(scanner, today, gate);
+      await prepareUpcomingDays(scanner, today, shouldContinue);
     }
     await scanner.scanLibrary({
-      gate,
+      shouldContinue,
       isForced,
       // Only the full listing finds the viewed day's photos that have no library date.
-      onPageListed: () => scanner.analyzeDay(selectViewedDate(state), gate),
+      onPageListed: () => scanner.analyzeDay(selectViewedDate(state), shouldContinue),
     });
-    await runBackfill(scanner, today, gate);
+    await runBackfill(scanner, today, shouldContinue);
   }
 
   async function scanViewedDay(isForced: boolean): Promise<void> {
     cancelScan();
     if (!isStarted || !isForeground) return;
-    const gate = createGate();
+    const shouldContinue = createContinuationPredicate();
     const date = selectViewedDate(store.getState());
 
     async function reportFailure(): Promise<void> {
-      if ((await gate()) === "stop") return;
+      if (!(await shouldContinue())) return;
       store.dispatch(setScanProgress(null));
       store.dispatch(setDayScanResult({ date, result: "failed" }));
     }
@@ -80,10 +83,10 @@ export function createScanScheduler(
       const access = await ports.photoLibrary.getAccess();
       store.dispatch(setPhotoAccess(access));
       if (!canReadLibrary(access)) return;
-      await scanner.scanDay(date, gate);
-      if ((await gate()) === "stop") return;
+      await scanner.scanDay(date, shouldContinue);
+      if (!(await shouldContinue())) return;
       store.dispatch(setDayScanResult({ date, result: "complete" }));
-      void scanRemainingDays(gate, isForced).catch(reportFailure);
+      void scanRemainingDays(shouldContinue, isForced).catch(reportFailure);
     } catch {
       await reportFailure();
     }

@@ -1,6 +1,6 @@
 import type { Query } from "@tanstack/react-query";
 import { MutationCache, QueryClient } from "@tanstack/react-query";
-import { delay } from "es-toolkit";
+import { clamp, delay } from "es-toolkit";
 
 import { showToast } from "../components/toastStore";
 import { affectsAnyDate } from "../memories/rules/matching";
@@ -11,8 +11,12 @@ import type { AppEventMap, AppEvents } from "./events";
 
 type MemoriesQueryKey = ["memories", name: string, dates: readonly CalendarDate[] | null];
 
-// A scan reports a change per photo; screens reload at most this often.
+// A scan reports a change per photo; screens reload at intervals.
 const MIN_RELOAD_INTERVAL_MS = 200;
+const MAX_RELOAD_INTERVAL_MS = 600;
+
+// Reloading a day of 1,500 photos must leave most of the time for scoring them.
+const IDLE_TO_RELOAD_RATIO = 4;
 
 export function createMemoriesQueryKey(
   name: string,
@@ -42,6 +46,7 @@ export function startQueryInvalidation(queryClient: QueryClient, events: AppEven
   let changes: AppEventMap["memoriesChanged"][] = [];
 
   const reloadQueries = createCoalescedTask(async () => {
+    const startedAt = performance.now();
     const handledChanges = changes;
     changes = [];
     const filters = {
@@ -58,7 +63,8 @@ export function startQueryInvalidation(queryClient: QueryClient, events: AppEven
     // Invalidation alone would reuse a first load that started before the change.
     await queryClient.cancelQueries(filters);
     await queryClient.invalidateQueries(filters);
-    await delay(MIN_RELOAD_INTERVAL_MS);
+    const idleMs = IDLE_TO_RELOAD_RATIO * (performance.now() - startedAt);
+    await delay(clamp(idleMs, MIN_RELOAD_INTERVAL_MS, MAX_RELOAD_INTERVAL_MS));
   });
 
   function handleChange(change: AppEventMap["memoriesChanged"]): void {

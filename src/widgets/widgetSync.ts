@@ -2,24 +2,18 @@ import { isEqual, noop } from "es-toolkit";
 
 import { affectsAnyDate } from "../memories/rules/matching";
 import type { Unsubscribe } from "../ports/subscription";
-import { canReadLibrary } from "../scan/librarySlice";
+import { isScanningViewedDay } from "../scan/isScanningViewedDay";
 import type { CoreServices } from "../services/coreServices";
 import type { AppEventMap } from "../state/events";
 import type { AppState } from "../state/store";
-import { selectViewedDate } from "../time/dateSlice";
 import { createWidgetPublisher } from "./widgetPublisher";
 import { listWidgetDates } from "./widgetTimeline";
 
 /** A scan reports a change per photo. Its changes are published at most this often. */
 export const SYNC_INTERVAL_MS = 5000;
 
-function isViewedDayLoading(state: AppState): boolean {
-  const { access, dayScanResults } = state.library;
-  return canReadLibrary(access) && dayScanResults[selectViewedDate(state)] === undefined;
-}
-
 function selectSyncTriggers(state: AppState): unknown[] {
-  return [state.date.today, state.date.timeZone, state.library.access, isViewedDayLoading(state)];
+  return [state.date.today, state.date.timeZone, state.library.access, isScanningViewedDay(state)];
 }
 
 /** Keeps the widget's timeline current for today and the following week. */
@@ -38,7 +32,7 @@ export function startWidgetSync(core: CoreServices): Unsubscribe {
     isOutdated = false;
     try {
       await publisher.publishTimeline();
-      if (!isViewedDayLoading(store.getState())) await publisher.saveMissingImages();
+      if (!isScanningViewedDay(store.getState())) await publisher.saveMissingImages();
     } catch {
       // The next change, or the next move to the background, retries.
       isOutdated = true;
@@ -51,7 +45,7 @@ export function startWidgetSync(core: CoreServices): Unsubscribe {
     const state = store.getState();
     if (!affectsAnyDate(monthDays, listWidgetDates(state.date.today))) return;
     isOutdated = true;
-    if (!isViewedDayLoading(state)) {
+    if (!isScanningViewedDay(state)) {
       cancelTimer ??= ports.clock.startTimer(() => void syncWidget(), SYNC_INTERVAL_MS);
     }
     // Hiding, muting and filter changes report null. Like a deletion, they do not wait.
@@ -65,7 +59,7 @@ export function startWidgetSync(core: CoreServices): Unsubscribe {
     if (isEqual(selectSyncTriggers(state), syncTriggers)) return;
     syncTriggers = selectSyncTriggers(state);
     isOutdated = true;
-    if (!isViewedDayLoading(state)) void syncWidget();
+    if (!isScanningViewedDay(state)) void syncWidget();
   }
 
   function handleForegroundChange(isForeground: boolean): void {

@@ -98,7 +98,7 @@ test("a day is not reported as empty while the listing of new photos is unfinish
   await app.services.reminder.enableReminder();
 
   app.library.addPhotos(createPhotos("01-09", [2021]));
-  await app.services.scanner.scanLibrary({ gate: async () => "stop" });
+  await app.services.scanner.scanLibrary({ shouldContinue: async () => false });
   await app.services.reminder.syncNotifications();
 
   expect(app.getPendingBody("2027-01-09")).toBe(NEUTRAL_BODY);

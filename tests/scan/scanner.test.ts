@@ -29,9 +29,9 @@ async function countAssets(app) {
 }
 
 /** Stops a listing once it has stored one page. */
-function createSinglePageGate(app) {
+function createSinglePagePredicate(app) {
   const pageLimit = app.library.getCallCount("listPhotoPage") + 1;
-  return async () => (app.library.getCallCount("listPhotoPage") > pageLimit ? "stop" : "continue");
+  return async () => app.library.getCallCount("listPhotoPage") <= pageLimit;
 }
 
 describe("scanning a day", () => {
@@ -158,7 +158,7 @@ describe("an unreadable photo", () => {
 describe("listing the library", () => {
   it("reports progress during the first pass and clears it at the end", async () => {
     const app = await createScriptedApp({ photos: OTHER_PHOTOS });
-    await app.services.scanner.scanLibrary({ gate: createSinglePageGate(app) });
+    await app.services.scanner.scanLibrary({ shouldContinue: createSinglePagePredicate(app) });
     const { listedCount, totalCount } = app.services.store.getState().library.scanProgress;
     expect([listedCount, totalCount]).toEqual([await countAssets(app), OTHER_PHOTOS.length]);
     await app.services.scanner.scanLibrary();
@@ -167,7 +167,7 @@ describe("listing the library", () => {
 
   it("resumes after a relaunch from the last stored page", async () => {
     const app = await createScriptedApp({ photos: OTHER_PHOTOS });
-    await app.services.scanner.scanLibrary({ gate: createSinglePageGate(app) });
+    await app.services.scanner.scanLibrary({ shouldContinue: createSinglePagePredicate(app) });
     await app.relaunchApp();
     const listPhotoPage = vi.spyOn(app.library, "listPhotoPage");
     await app.services.scanner.scanLibrary();
@@ -195,7 +195,10 @@ describe("listing the library", () => {
 
   it("ends with the right photos when the library changes between pages", async () => {
     const app = await createScannedApp(OTHER_PHOTOS);
-    await app.services.scanner.scanLibrary({ isForced: true, gate: createSinglePageGate(app) });
+    await app.services.scanner.scanLibrary({
+      isForced: true,
+      shouldContinue: createSinglePagePredicate(app),
+    });
     for (const record of app.library.listRecords().filter((_, index) => index % 100 === 0))
       app.library.removePhoto(record.libraryId);
     await app.services.scanner.scanLibrary();
@@ -207,7 +210,7 @@ describe("listing the library", () => {
 
   it("starts again when the library rejects the cursor", async () => {
     const app = await createScriptedApp({ photos: OTHER_PHOTOS });
-    await app.services.scanner.scanLibrary({ gate: createSinglePageGate(app) });
+    await app.services.scanner.scanLibrary({ shouldContinue: createSinglePagePredicate(app) });
     vi.spyOn(app.library, "listPhotoPage").mockRejectedValueOnce(new Error("Invalid cursor"));
     await app.services.scanner.scanLibrary();
     expect(await countAssets(app)).toBe(OTHER_PHOTOS.length);
