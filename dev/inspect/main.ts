@@ -60,4 +60,9 @@ async function inspectPhotos(): Promise<void> {
   if (importCounts !== null) console.log(JSON.stringify(importCounts));
 }
 
+// A reader such as `head` may close the pipe early.
+process.stdout.on("error", (error: NodeJS.ErrnoException) => {
+  if (error.code !== "EPIPE") throw error;
+});
+
 runCommand(inspectPhotos);

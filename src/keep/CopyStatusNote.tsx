@@ -1,15 +1,14 @@
-import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { AppText } from "../components/AppText";
 import { useAppSelector } from "../hooks/useAppSelector";
-import { useServices } from "../hooks/useServices";
 import type { Asset } from "../memories/asset";
 import { MAX_CONTROL_FONT_SCALE } from "../styles/theme";
 import { getUploadEligibility } from "./copies/eligibility";
 import type { CopyState } from "./copies/keptCopy";
 import type { QueueStatus } from "./keepSlice";
 import { selectHasSubscribed, selectQueueStatus } from "./keepSlice";
+import { useCopyState } from "./useCopyState";
 
 const QUEUED_NOTES: Record<QueueStatus, string> = {
   signedOut: "Not kept yet. Sign in to Keep again.",
@@ -39,19 +38,9 @@ function getCopyOnlyNote(asset: Asset): string {
 
 /** One line on the detail screen. A user without Keep sees none. */
 export function CopyStatusNote({ asset }: { asset: Asset }): ReactNode {
-  const { keep } = useServices();
   const hasSubscribed = useAppSelector(selectHasSubscribed);
   const queueStatus = useAppSelector(selectQueueStatus);
-  const summary = useAppSelector((state) => state.keep.summary);
-  const { data: copyState = null } = useQuery({
-    // The summary changes whenever a copy's state does.
-    queryKey: ["copyState", asset.id, summary],
-    queryFn: () => keep.getCopyState(asset.id),
-    placeholderData: (previousState, previousQuery) =>
-      previousQuery?.queryKey[1] === asset.id ? previousState : undefined,
-    enabled: hasSubscribed,
-    gcTime: 0,
-  });
+  const copyState = useCopyState(asset.id);
 
   const isCopyOnly = asset.source.kind === "copy";
   if (!isCopyOnly && !hasSubscribed) return null;

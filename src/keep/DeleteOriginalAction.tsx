@@ -13,6 +13,7 @@ import type { DeleteOriginalResult } from "./copies/deleteOriginal";
 import { getUploadEligibility } from "./copies/eligibility";
 import { selectIsSubscriber } from "./keepSlice";
 import { getErrorMessage } from "./screens/errorMessages";
+import { useCopyState } from "./useCopyState";
 
 const TOAST_DURATION_MS = 5000;
 
@@ -33,6 +34,8 @@ function showMessage(message: string): void {
 export function DeleteOriginalAction({ asset }: { asset: Asset }): ReactNode {
   const { keep } = useServices();
   const isSubscriber = useAppSelector(selectIsSubscriber);
+  // `asset.hasStoredCopy` can come from a duplicate, whose copy cannot be verified against this photo.
+  const copyState = useCopyState(asset.id);
   // An id, so that the dialog closes if a rescan puts another photo behind it.
   const [confirmingAssetId, setConfirmingAssetId] = useState<string | null>(null);
   const deletion = useMutation({
@@ -45,7 +48,7 @@ export function DeleteOriginalAction({ asset }: { asset: Asset }): ReactNode {
 
   const isOffered =
     isSubscriber &&
-    asset.hasStoredCopy &&
+    copyState === "stored" &&
     asset.source.kind === "library" &&
     getUploadEligibility(asset) === "eligible";
   if (!isOffered) return null;

@@ -47,6 +47,14 @@ export interface Asset extends CaptureTime {
   hasStoredCopy: boolean;
 }
 
+/** Starts the id of every imported photo, and of no library photo. */
+export const IMPORT_ID_PREFIX = "i";
+
+/** Also true for the kept copy of an imported photo. */
+export function isImported({ id, source }: Asset): boolean {
+  return source.kind === "import" || (source.kind === "copy" && id.startsWith(IMPORT_ID_PREFIX));
+}
+
 /** Returns null for missing or out-of-range values, and for (0, 0), which encodes "no location". */
 export function parseCoordinates(
   latitude: number | null | undefined,

@@ -54,7 +54,7 @@ export function PrivacyScreen(): ReactNode {
           <Row
             icon="cloud"
             title="Keep copies"
-            description="With Keep, each memory that appears on Today, imports included, is copied to our server at up to 1600 pixels. Its time, file name, size and filter scores go with it, and its exact location if a place is shown. Screenshots, and anything the Strict filter takes for a receipt, document or screen, are never uploaded."
+            description="With Keep, each memory that appears on Today, imports included, is copied to our server at up to 1600 pixels. Its time, file name, size and filter scores go with it, and its exact location if a place is shown. Screenshots, and anything the Strict filter takes for a receipt, document or screen, are never uploaded. An export may not say that a picture was a screenshot; then only the filter judges it."
           />
           <Row
             icon="lock-closed"

@@ -10,6 +10,7 @@ import {
 import type { AssetSource, Scores } from "../memories/asset";
 import { parseCoordinates } from "../memories/asset";
 import type { AssetImages } from "../memories/assetImages";
+import { hideIfPictureIsHidden } from "../memories/hideIfPictureIsHidden";
 import { matchesDate } from "../memories/rules/matching";
 import type { Scorer } from "../scoring/scorer";
 import { SCORER_VERSION, SCORING_PREVIEW_LONG_EDGE } from "../scoring/scorer";
@@ -106,7 +107,11 @@ export function createAnalyzer(
         failedAssetIds.add(asset.id);
         await saveScoringFailure(database, asset.id);
       } else {
-        await saveScores(database, asset.id, scores);
+        await database.runTransaction(async (connection) => {
+          await saveScores(connection, asset.id, scores);
+          if (asset.mediaPath !== null)
+            await hideIfPictureIsHidden(connection, asset.id, scores.signature);
+        });
       }
       events.emit("memoriesChanged", { monthDays: [getMonthDay(captureDate)] });
       return scores;

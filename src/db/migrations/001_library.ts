@@ -54,7 +54,9 @@ export const LIBRARY_MIGRATION: string = `
     asset_id TEXT PRIMARY KEY,
     group_id TEXT NOT NULL,
     hides_burst INTEGER NOT NULL,
-    hidden_at INTEGER NOT NULL
+    hidden_at INTEGER NOT NULL,
+    -- Recognizes the picture in an import after the hidden photo has been deleted.
+    signature TEXT
   ) WITHOUT ROWID;
 
   CREATE TABLE marked_memories (

@@ -23,8 +23,9 @@ export async function insertHiddenGroup(
   group: HiddenGroup,
 ): Promise<void> {
   await connection.runStatement(
-    `INSERT OR IGNORE INTO hidden_items (asset_id, group_id, hides_burst, hidden_at)
-     SELECT value, ?, ?, ? FROM json_each(?)`,
+    `INSERT OR IGNORE INTO hidden_items (asset_id, group_id, hides_burst, hidden_at, signature)
+     SELECT ids.value, ?, ?, ?, (SELECT signature FROM viewable_assets WHERE id = ids.value)
+     FROM json_each(?) AS ids`,
     [group.groupId, Number(group.hidesBurst), group.hiddenAt, JSON.stringify(group.assetIds)],
   );
 }
@@ -58,5 +59,14 @@ export function listHiddenItemsOnDays(
        SELECT id FROM viewable_assets WHERE month_day IN (SELECT value FROM json_each(?))
      )`,
     [JSON.stringify(monthDays)],
+  );
+}
+
+export function listHiddenSignatures(
+  connection: SqlConnection,
+): Promise<{ groupId: string; hiddenAt: number; signature: string }[]> {
+  return connection.queryRows(
+    `SELECT group_id AS groupId, hidden_at AS hiddenAt, signature FROM hidden_items
+     WHERE signature IS NOT NULL`,
   );
 }

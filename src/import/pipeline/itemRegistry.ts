@@ -1,6 +1,7 @@
 import { isNotNil } from "es-toolkit";
 
 import type { ImportedItem } from "../../db/repositories/importedItems";
+import { IMPORT_ID_PREFIX } from "../../memories/asset";
 import { MINUTE_MS } from "../../time/calendarDate";
 
 const ID_HASH_LENGTH = 32;
@@ -65,7 +66,7 @@ export function createItemRegistry(items: readonly ImportedItem[]): ItemRegistry
     findSameItem: (identity) =>
       listIdentityKeys(identity).map(findByKey).find(isNotNil) ?? findByContent(identity),
     createAssetId({ contentHash }) {
-      const baseId = `i${contentHash.slice(0, ID_HASH_LENGTH)}`;
+      const baseId = IMPORT_ID_PREFIX + contentHash.slice(0, ID_HASH_LENGTH);
       let copyNumber = assetIdsByHash.get(contentHash)?.length ?? 0;
       let assetId = baseId;
       while (itemsByAssetId.has(assetId)) {

@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
 
+import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { useAppSelector } from "../../hooks/useAppSelector";
+import { canReadLibrary } from "../../scan/librarySlice";
 import { ChooseExport } from "./ChooseExport";
 import { ExportGuides } from "./ExportGuides";
 import { PastImports } from "./PastImports";
@@ -41,8 +43,16 @@ function CurrentStep(): ReactNode {
 export function ImportScreen(): ReactNode {
   const phase = useAppSelector((appState) => appState.import.phase);
   const isBusy = phase === "scanning" || phase === "importing";
+  const hasPhotoAccess = useAppSelector((appState) => canReadLibrary(appState.library.access));
   return (
     <Screen title="Import">
+      {!hasPhotoAccess && (
+        <Notice
+          icon="photo"
+          title="Today needs photo access"
+          message="Imported memories appear once it is on. Access to a single photo is enough."
+        />
+      )}
       <CurrentStep />
       {!isBusy && <PastImports />}
       {!isBusy && <ExportGuides />}

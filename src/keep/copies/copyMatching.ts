@@ -1,6 +1,7 @@
 // An asset id survives an edit, and can pass to another photo, so equal ids prove nothing.
 import type { CopyMetadata } from "../../../api/copies";
 import type { Asset } from "../../memories/asset";
+import { canBeSameFile } from "../../memories/rules/duplicates";
 import type { ImageSize } from "../../ports/imageEncoder";
 import { isSamePicture } from "../../scoring/signature";
 import { toEpochSecond } from "../../time/calendarDate";
@@ -63,5 +64,9 @@ export function isCopyRedundant(copy: CopyWithImage, asset: Asset): boolean {
   // A new phone scores its library over days. Until then the id and the size are the evidence.
   if (asset.scores === null || metadata.scores === null)
     return hasSameId && metadata.original !== null && hasSameSize(metadata.original, asset);
-  return isSamePicture(metadata.scores.signature, asset.scores.signature);
+  const original = { fileName: metadata.original?.fileName ?? "", scores: metadata.scores };
+  return (
+    canBeSameFile(original, asset) &&
+    isSamePicture(metadata.scores.signature, asset.scores.signature)
+  );
 }

@@ -9,6 +9,7 @@ import {
 import { saveEntitlement } from "../../db/repositories/keepAccounts";
 import { applyCopyEvent, findCopies } from "../../db/repositories/keptCopies";
 import { listAssetsById } from "../../db/repositories/viewableAssets";
+import { listMemories } from "../../memories/rules/selectDay";
 import type { AccountSession } from "../account/sessionManager";
 import type { KeepContext } from "../keepContext";
 import { getOnlineSession } from "../keepContext";
@@ -23,16 +24,17 @@ import { uploadCopy } from "./uploadCopy";
 // One photo is encoded while the others are in transit.
 const MAX_BATCH_SIZE = 4;
 
-/** Today can have surfaced a photo before its restored copy, which has another id, was known. */
-async function excludeDuplicates(
+/** Reads the day again, because a restored copy with another id can arrive after Today showed. */
+async function excludeStoredPictures(
   { days, store }: KeepContext,
   assetIds: string[],
 ): Promise<string[]> {
-  const { exclusions } = await days.loadDay(store.getState().date.today);
-  const duplicates = exclusions.filter(({ reason }) => reason === "duplicate");
+  const day = await days.loadDay(store.getState().date.today);
+  const duplicates = day.exclusions.filter(({ reason }) => reason === "duplicate");
+  const storedMemories = listMemories(day).filter(({ asset }) => asset.hasStoredCopy);
   return difference(
     assetIds,
-    duplicates.map(({ asset }) => asset.id),
+    [...duplicates, ...storedMemories].map(({ asset }) => asset.id),
   );
 }
 
@@ -54,7 +56,7 @@ export async function enqueueAssets(
   // New rows do not wait for the lock, so closing the app during a slow request loses none.
   const newIds = assets.map(({ id }) => id).filter((id) => !copies.has(id));
   if (newIds.length > 0) {
-    await insertQueuedCopies(database, userId, await excludeDuplicates(context, newIds));
+    await insertQueuedCopies(database, userId, await excludeStoredPictures(context, newIds));
     await sessions.publishState();
   }
 

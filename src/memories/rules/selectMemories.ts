@@ -4,7 +4,7 @@ import type { FilterSettings } from "../../settings/settings";
 import type { Asset } from "../asset";
 import { findBursts } from "../bursts";
 import { isClutter } from "./clutter";
-import { findDuplicateGroups } from "./duplicates";
+import { findDuplicateGroups, mergeDuplicates } from "./duplicates";
 import { compareByCaptureTime, computeRank } from "./rank";
 
 /** "pending" is a photo that the scan has not yet tried to score. */
@@ -59,8 +59,12 @@ function collapseInto(
 }
 
 function applyDuplicateRule(group: readonly Candidate[]): void {
-  if (group.some(({ asset }) => asset.isHidden)) excludeAsHidden(group);
-  else collapseInto(group[0], group, "duplicate");
+  if (group.some(({ asset }) => asset.isHidden)) {
+    excludeAsHidden(group);
+  } else {
+    collapseInto(group[0], group, "duplicate");
+    group[0].asset = mergeDuplicates(group.map(({ asset }) => asset));
+  }
 }
 
 function applyBurstRule(group: readonly Candidate[], collapseBursts: boolean): void {
