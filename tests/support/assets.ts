@@ -9,6 +9,11 @@ import { createScorer, SCORER_VERSION } from "../../src/scoring/scorer";
 import { parseUtcOffset } from "../../src/time/parseTime";
 import { drawScene } from "./drawImages";
 
+const scorer = createScorer({
+  inference: createNodeInference(),
+  pixelDecoder: createNodePixelDecoder(),
+});
+
 /** The default signature is malformed, so it resembles no other photo. */
 export function createScores(overrides: Partial<Scores> = {}): Scores {
   return {
@@ -52,10 +57,6 @@ export async function computeSceneSignature(seed: number) {
   try {
     const filePath = path.join(directory, "scene.jpg");
     await writeFile(filePath, await drawScene(seed));
-    const scorer = createScorer({
-      inference: createNodeInference(),
-      pixelDecoder: createNodePixelDecoder(),
-    });
     return (await scorer.scoreImage(filePath)).signature;
   } finally {
     await rm(directory, { recursive: true });
