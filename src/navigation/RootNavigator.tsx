@@ -3,14 +3,17 @@ import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import type { ReactNode } from "react";
 import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { useReducedMotion } from "../hooks/useReducedMotion";
+import { useServices } from "../hooks/useServices";
 import { useReminderNavigation } from "../reminder/useReminderNavigation";
 import { useShareCleanup } from "../share/useShareCleanup";
 import { DURATIONS_MS } from "../styles/theme";
 import { useThemeColors } from "../styles/useTheme";
 
 export function RootNavigator(): ReactNode {
+  const { scanScheduler } = useServices();
   const colors = useThemeColors();
   const isMotionReduced = useReducedMotion();
   useReminderNavigation();
@@ -29,7 +32,11 @@ export function RootNavigator(): ReactNode {
   } as const;
 
   return (
-    <>
+    <View
+      style={styles.root}
+      onTouchStart={scanScheduler.pauseBackfill}
+      onTouchMove={scanScheduler.pauseBackfill}
+    >
       <StatusBar style="auto" />
       <Stack
         screenOptions={{
@@ -45,6 +52,10 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="open" options={{ ...overlayOptions, animation: "none" }} />
         <Stack.Screen name="share/[id]" options={overlayOptions} />
       </Stack>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -13,10 +13,15 @@ import type { Scanner } from "./scanner";
 // On a later launch the cached day is already drawing, and the backfill must not slow that down.
 const BACKFILL_DELAY_MS = 2000;
 
+// Long enough for a tap's screen to open, or for a flick to come to rest.
+export const TOUCH_PAUSE_MS = 1000;
+
 /** Decides when to scan: the viewed day first, then the backfill, and only in the foreground. */
 export interface ScanScheduler {
   start(): Unsubscribe;
   requestAccess(): Promise<void>;
+  /** Suspends the backfill for `TOUCH_PAUSE_MS`. The viewed day's scan continues. */
+  pauseBackfill(): void;
   /**
    * Cancels the running scan and starts another. Resolves when the viewed day is scanned, and
    * never rejects. `isForced` lists the whole library even if it reports no change.
@@ -32,6 +37,7 @@ export function createScanScheduler(
   let isStarted = false;
   let isForeground = true;
   let hasStartedBackfill = false;
+  let pausedUntil = 0;
   let viewedDayScan = Promise.resolve();
 
   function cancelScan(): void {
@@ -42,6 +48,10 @@ export function createScanScheduler(
     const scanNumber = currentScanNumber;
     // The timer lets touches and rendering run between two units of work.
     return () => delay(0).then(() => scanNumber === currentScanNumber);
+  }
+
+  async function waitWhilePaused(): Promise<void> {
+    while (performance.now() < pausedUntil) await delay(pausedUntil - performance.now());
   }
 
   async function scanRemainingDays(
@@ -86,7 +96,9 @@ export function createScanScheduler(
       await scanner.scanDay(date, shouldContinue);
       if (!(await shouldContinue())) return;
       store.dispatch(setDayScanResult({ date, result: "complete" }));
-      void scanRemainingDays(shouldContinue, isForced).catch(reportFailure);
+      void scanRemainingDays(() => waitWhilePaused().then(shouldContinue), isForced).catch(
+        reportFailure,
+      );
     } catch {
       await reportFailure();
     }
@@ -112,6 +124,10 @@ export function createScanScheduler(
 
   return {
     restartScan,
+
+    pauseBackfill() {
+      pausedUntil = performance.now() + TOUCH_PAUSE_MS;
+    },
 
     async requestAccess() {
       store.dispatch(setPhotoAccess(await ports.photoLibrary.requestAccess()));

@@ -2,6 +2,7 @@ import { delay, range } from "es-toolkit";
 import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
 
 import { THROTTLE_DELAY_MS } from "../../src/scan/backfill";
+import { TOUCH_PAUSE_MS } from "../../src/scan/scanScheduler";
 import { setBrowsedDate } from "../../src/time/dateSlice";
 import { createScriptedApp } from "../support/scriptedApp";
 
@@ -51,6 +52,16 @@ describe("the scan scheduler", () => {
     await vi.advanceTimersByTimeAsync(10 * THROTTLE_DELAY_MS);
     expect(app.scoredFileNames.length).toBeGreaterThan(1);
     expect(app.scoredFileNames.length).toBeLessThanOrEqual(11);
+  });
+
+  it("pauses the backfill, but not the viewed day, after a touch", async () => {
+    const app = await createScriptedApp({ photos: [TODAY_PHOTO, createPhoto("2022-01-09")] });
+    app.services.scanScheduler.pauseBackfill();
+    app.startServices();
+    await vi.advanceTimersByTimeAsync(TOUCH_PAUSE_MS - 1);
+    expect(app.scoredFileNames).toEqual([TODAY_PHOTO.fileName]);
+    await runEagerWork();
+    expect(app.scoredFileNames).toHaveLength(2);
   });
 
   it("does no work in the background", async () => {
