@@ -1,8 +1,7 @@
-import type { CompiledModel } from "@litertjs/core";
 import { loadAndCompile, Tensor } from "@litertjs/core";
 
 import type { Inference, ModelName } from "../../src/ports/inference";
-import { createSerialQueue } from "../../src/utils/serialQueue";
+import { createSerialInference } from "../../src/scoring/serialInference";
 
 interface LiteRtHost {
   /** Loads the WebAssembly runtime unless it is loaded already. */
@@ -17,34 +16,21 @@ export function logRuntimeMessage(message: string): void {
 }
 
 export function createLiteRtInference(host: LiteRtHost): Inference {
-  const models = new Map<ModelName, CompiledModel>();
-  const enqueue = createSerialQueue();
-
-  async function loadModel(name: ModelName): Promise<CompiledModel> {
+  return createSerialInference(async (name) => {
     await host.ensureRuntime();
     const model = await loadAndCompile(await host.resolveModel(name), { accelerator: "wasm" });
-    models.set(name, model);
-    return model;
-  }
 
-  return {
-    preloadModel: (name) =>
-      enqueue(async () => {
-        if (!models.has(name)) await loadModel(name);
-      }),
-    runModel: (name, inputs) =>
-      enqueue(async () => {
-        const model = models.get(name) ?? (await loadModel(name));
-        const inputTensors = model
-          .getInputDetails()
-          .map(({ shape }, index) => new Tensor(inputs[index], shape));
-        let outputTensors: Tensor[] = [];
-        try {
-          outputTensors = await model.run(inputTensors);
-          return outputTensors.map((tensor) => new Float32Array(tensor.toTypedArray()));
-        } finally {
-          for (const tensor of [...inputTensors, ...outputTensors]) tensor.delete();
-        }
-      }),
-  };
+    return async (inputs) => {
+      const inputTensors = model
+        .getInputDetails()
+        .map(({ shape }, index) => new Tensor(inputs[index], shape));
+      let outputTensors: Tensor[] = [];
+      try {
+        outputTensors = await model.run(inputTensors);
+        return outputTensors.map((tensor) => new Float32Array(tensor.toTypedArray()));
+      } finally {
+        for (const tensor of [...inputTensors, ...outputTensors]) tensor.delete();
+      }
+    };
+  });
 }
