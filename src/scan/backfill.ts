@@ -28,7 +28,7 @@ export async function prepareUpcomingDays(
   }
 }
 
-/** Analyzes the cached days in the order that they will come up. */
+/** Analyzes the days in the order that they will come up. It follows a full listing. */
 export async function runBackfill(
   scanner: Scanner,
   today: CalendarDate,
@@ -36,7 +36,10 @@ export async function runBackfill(
 ): Promise<void> {
   const shouldContinueAfterDelay: ContinuationPredicate = () =>
     delay(THROTTLE_DELAY_MS).then(shouldContinue);
-  await prepareUpcomingDays(scanner, today, shouldContinue);
+  for (const date of listDates(today, YEAR_COUNT_DAY_COUNT)) {
+    if (!(await shouldContinue())) return;
+    await scanner.analyzeYearCount(date, shouldContinue);
+  }
   for (const [index, date] of listDates(today, YEAR_DAY_COUNT).entries()) {
     const shouldContinueDay = index < EAGER_DAY_COUNT ? shouldContinue : shouldContinueAfterDelay;
     if (!(await shouldContinueDay())) return;

@@ -98,7 +98,6 @@ export async function listLibrary(
 
   while (state.passNumber <= lastPassNumber) {
     if (state.passRevision === null) {
-      summary = await ports.photoLibrary.getSummary();
       if (summary.revision === state.completedRevision) break;
       state = createNextPass(state, summary.revision);
     }
@@ -113,6 +112,8 @@ export async function listLibrary(
     if (nextState === null) return;
     state = nextState;
     await onPageListed?.();
+    // The library may have changed during the pass that has just finished.
+    if (state.passRevision === null) summary = await ports.photoLibrary.getSummary();
   }
   store.dispatch(setScanProgress(null));
 }
