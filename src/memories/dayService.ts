@@ -68,7 +68,7 @@ export function createDayService({ database, store }: ServiceContext): DayServic
     return loadSelection(date, getDayFilter(date));
   }
 
-  // A few photos of a day usually include a memory, so the cost is the same in any library.
+  // A few photos of a day usually include a memory, so a whole day is rarely read.
   async function listDatesWithMemories(dates: readonly CalendarDate[]): Promise<CalendarDate[]> {
     const sampledAssets = await sampleAssetsOnDays(database, dates.map(getDayFilter), SAMPLE_SIZE);
     const samplesByMonthDay = groupBy(sampledAssets, (asset) => getMonthDay(getCaptureDate(asset)));

@@ -106,7 +106,7 @@ export const SHADOWS = {
   raisedControl: "0 4px 6px rgba(0, 0, 0, 0.1)",
 } as const;
 
-export const DURATIONS_MS = { content: 350, toast: 220, control: 180, backdrop: 140 } as const;
+export const DURATIONS_MS = { toast: 220, control: 180, backdrop: 140 } as const;
 
 export const SPRINGS = {
   print: { stiffness: 900, damping: 120, mass: 4 },
